@@ -1,0 +1,27 @@
+import countryToCurrency from 'country-to-currency';
+import { getLocales } from 'expo-localization';
+
+const CURRENCY_OF: Partial<Record<string, string>> = countryToCurrency;
+
+export interface Region {
+  locale: string;
+  currency: string;
+}
+
+export function deviceRegion(): Region {
+  const { languageTag, languageCode, regionCode, currencyCode } = getLocales()[0];
+  // Browsers give no currency, and sometimes a bare language such as "de".
+  const country = regionCode ?? (languageCode === 'en' ? 'US' : likelyCountry(languageTag));
+  return {
+    // A phone set to English in Germany writes amounts the German way.
+    locale: regionCode && languageCode ? `${languageCode}-${regionCode}` : languageTag,
+    currency: currencyCode ?? CURRENCY_OF[country ?? ''] ?? 'USD',
+  };
+}
+
+/** Hermes has no `Intl.Locale`, and phones do not need it. */
+function likelyCountry(languageTag: string): string | undefined {
+  return 'Locale' in Intl ? new Intl.Locale(languageTag).maximize().region : undefined;
+}
+
+export const CURRENCIES: string[] = [...new Set(Object.values(countryToCurrency))].sort();

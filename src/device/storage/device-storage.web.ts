@@ -1,0 +1,6 @@
+import { indexedDbStorage } from './indexed-db-storage';
+import type { Storage } from './storage';
+
+export function deviceStorage(): Storage {
+  return indexedDbStorage('safe-spending-planner');
+}

@@ -1,0 +1,123 @@
+import { type DBSchema, deleteDB, type IDBPDatabase, openDB } from 'idb';
+
+import {
+  type EntryRow,
+  FORMAT_VERSION,
+  LIVE_TABLES,
+  NewerFormatError,
+  type RecordRow,
+  type Storage,
+  type Table,
+} from './storage';
+
+interface Schema extends DBSchema {
+  revision: { key: 'value'; value: string };
+  records: { key: [Table, string]; value: RecordRow };
+  entries: {
+    key: number;
+    value: EntryRow;
+    indexes: { kind: [string, number]; occurrenceKey: [string, number] };
+  };
+}
+
+/** An array sorts after every string, so this spans all of a table's ids. */
+const wholeTable = (table: Table) => IDBKeyRange.bound([table], [table, []]);
+
+export function indexedDbStorage(name: string): Storage {
+  let connection: IDBPDatabase<Schema> | undefined;
+  let channel: BroadcastChannel | undefined;
+
+  function close() {
+    connection?.close();
+    connection = undefined;
+  }
+
+  async function open() {
+    connection ??= await openDB<Schema>(name, FORMAT_VERSION, {
+      upgrade(db) {
+        db.createObjectStore('revision');
+        db.createObjectStore('records', { keyPath: ['table', 'id'] });
+        const entries = db.createObjectStore('entries', { keyPath: 'seq' });
+        entries.createIndex('kind', ['kind', 'seq']);
+        entries.createIndex('occurrenceKey', ['occurrenceKey', 'seq']);
+      },
+      // Another tab is erasing or upgrading the database, and waits until this one lets go.
+      blocking: close,
+      terminated: close,
+    }).catch((error: unknown) => {
+      throw (error as DOMException).name === 'VersionError' ? new NewerFormatError() : error;
+    });
+    return connection;
+  }
+
+  return {
+    async load() {
+      const transaction = (await open()).transaction(['revision', 'records']);
+      const [revision = null, ...tables] = await Promise.all([
+        transaction.objectStore('revision').get('value'),
+        ...LIVE_TABLES.map((table) => transaction.objectStore('records').getAll(wholeTable(table))),
+      ]);
+      return { revision, rows: tables.flat() };
+    },
+
+    async commit(changes, revision) {
+      // Without strict durability a browser reports success before the data is on disk.
+      const transaction = (await open()).transaction(['revision', 'records', 'entries'], 'readwrite', {
+        durability: 'strict',
+      });
+      const requests: Promise<unknown>[] = [transaction.done];
+      try {
+        const stored = (await transaction.objectStore('revision').get('value')) ?? null;
+        if (stored !== revision.from) return false;
+        const [records, entries] = [transaction.objectStore('records'), transaction.objectStore('entries')];
+        for (const { table, id } of changes.deleteRecords) requests.push(records.delete([table, id]));
+        for (const row of changes.putRecords) requests.push(records.put(row));
+        for (const seq of changes.deleteEntries) requests.push(entries.delete(seq));
+        for (const row of changes.putEntries) requests.push(entries.add(row));
+        requests.push(transaction.objectStore('revision').put(revision.to, 'value'));
+      } catch (error) {
+        // A request that throws does not abort its transaction, which would commit the ones before it.
+        void Promise.allSettled(requests);
+        if (!transaction.error) transaction.abort();
+        throw error;
+      }
+      await Promise.all(requests);
+      channel?.postMessage(null);
+      return true;
+    },
+
+    async entries({ kind, occurrenceKey, beforeSeq = Infinity, afterSeq = -1, limit }) {
+      if (beforeSeq - afterSeq < 2) return [];
+      const { store } = (await open()).transaction('entries');
+      const value = occurrenceKey ?? kind;
+      const source = value === undefined ? store : store.index(occurrenceKey ? 'occurrenceKey' : 'kind');
+      const key = (seq: number) => (value === undefined ? seq : [value, seq]);
+      const range = IDBKeyRange.bound(key(afterSeq), key(beforeSeq), true, true);
+      if (limit === undefined) return (await source.getAll(range)).reverse();
+
+      const rows: EntryRow[] = [];
+      let cursor = await source.openCursor(range, 'prev');
+      while (cursor && rows.push(cursor.value) < limit) cursor = await cursor.continue();
+      return rows;
+    },
+
+    finished: async (id) => (await open()).getAll('records', id ? ['finished', id] : wholeTable('finished')),
+
+    async erase() {
+      close();
+      await deleteDB(name);
+      channel?.postMessage(null);
+    },
+
+    async close() {
+      close();
+      channel?.close();
+      channel = undefined;
+    },
+
+    watch(listener) {
+      channel ??= new BroadcastChannel(name);
+      channel.onmessage = listener;
+    },
+  };
+}

@@ -1,0 +1,64 @@
+/** The stored format. It is written with the first record, and a newer one is never touched. */
+export const FORMAT_VERSION = 1;
+
+/** `finished` holds bills and incomes with nothing left open, which start-up does not read. */
+export const LIVE_TABLES = ['settings', 'account', 'series', 'whatIfs'] as const;
+export type LiveTable = (typeof LIVE_TABLES)[number];
+export type Table = LiveTable | 'finished';
+
+export interface RecordRow {
+  table: Table;
+  id: string;
+  json: string;
+}
+
+/** A line of history, with the two columns that it is looked up by. */
+export interface EntryRow {
+  seq: number;
+  kind: string;
+  occurrenceKey: string | null;
+  json: string;
+}
+
+export interface Changes {
+  putRecords: RecordRow[];
+  deleteRecords: Omit<RecordRow, 'json'>[];
+  putEntries: EntryRow[];
+  deleteEntries: number[];
+}
+
+/** Entries come newest first. Give `kind` or `occurrenceKey`, not both. */
+export interface EntryQuery {
+  kind?: string;
+  occurrenceKey?: string;
+  beforeSeq?: number;
+  afterSeq?: number;
+  limit?: number;
+}
+
+export interface Snapshot {
+  /** Changes with every commit. Null while nothing is stored. */
+  revision: string | null;
+  rows: RecordRow[];
+}
+
+export interface Storage {
+  /** Reads the live tables. It never writes a record. */
+  load(): Promise<Snapshot>;
+  /** Applies all of the changes or none. False when the stored revision is no longer `from`. */
+  commit(changes: Changes, revision: { from: string | null; to: string }): Promise<boolean>;
+  entries(query: EntryQuery): Promise<EntryRow[]>;
+  /** Every finished series, or the one with this id. */
+  finished(id?: string): Promise<RecordRow[]>;
+  /** Removes the database itself. */
+  erase(): Promise<void>;
+  close(): Promise<void>;
+  /** Tells of commits by another tab, where there can be one. */
+  watch?(listener: () => void): void;
+}
+
+export class NewerFormatError extends Error {
+  constructor() {
+    super('Your data was saved by a newer version of the app. Update the app to open it.');
+  }
+}

@@ -1,0 +1,46 @@
+import { civil, type Day, dayOf, MS_PER_DAY } from './day';
+
+export type DateOrder = 'dmy' | 'mdy' | 'ymd';
+
+export const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
+export const MONTH_NAMES =
+  'January February March April May June July August September October November December'.split(' ');
+
+export const weekdayName = (index: number) => WEEKDAY_NAMES[index] ?? '';
+export const shortMonthName = (month: number) => MONTH_NAMES[month - 1]?.slice(0, 3) ?? '';
+
+/** The order in which a locale writes a numeric date. */
+export function dateOrderOf(locale: string): DateOrder {
+  const sample = new Intl.DateTimeFormat(`${locale.split('-u-')[0]}-u-ca-gregory-nu-latn`, {
+    timeZone: 'UTC',
+  }).format(dayOf(2033, 11, 22) * MS_PER_DAY);
+  if (sample.indexOf('33') < sample.indexOf('11')) return 'ymd';
+  return sample.indexOf('22') < sample.indexOf('11') ? 'dmy' : 'mdy';
+}
+
+/** "22 Apr" or "Apr 22", with the year when it is far enough from today to be in doubt. */
+export function formatDay(day: Day, order: DateOrder, today: Day): string {
+  const { year, month, date } = civil(day);
+  const name = shortMonthName(month);
+  const withYear = Math.abs(day - today) > 180;
+  if (order === 'dmy') return `${date} ${name}${withYear ? ` ${year}` : ''}`;
+  return `${name} ${date}${withYear ? `, ${year}` : ''}`;
+}
+
+export function countOf(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** "today", "tomorrow", "in 3 days", "yesterday" or "3 days ago". */
+export function relativeDay(day: Day, today: Day): string {
+  const ahead = day - today;
+  if (ahead < -1) return `${-ahead} days ago`;
+  return ['yesterday', 'today', 'tomorrow'][ahead + 1] ?? `in ${ahead} days`;
+}
+
+export function ordinal(number: number): string {
+  const suffix = Math.floor(number / 10) === 1 ? 'th' : (['th', 'st', 'nd', 'rd'][number % 10] ?? 'th');
+  return `${number}${suffix}`;
+}
+
+export const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);

@@ -1,0 +1,66 @@
+/** A whole number of hundredths of the currency's unit, also for currencies that show no cents. */
+export type Cents = number;
+
+export const MAX_CENTS: Cents = 999_999_999;
+
+export function sumCents<T>(items: readonly T[], centsOf: (item: T) => Cents): Cents {
+  let total = 0;
+  for (const item of items) total += centsOf(item);
+  return total;
+}
+
+/** How a region writes one currency. */
+export interface MoneyStyle {
+  prefix: string;
+  suffix: string;
+  decimalMark: '.' | ',';
+  hasCents: boolean;
+  groupDigits: (whole: number) => string;
+}
+
+/**
+ * Intl is asked for the shape only. It never sees a fraction, and Hermes on iOS has no
+ * `formatToParts` to take its output apart with.
+ */
+export function moneyStyle(locale: string, currency: string): MoneyStyle {
+  const tag = `${locale.split('-u-')[0]}-u-nu-latn`;
+  const sample = new Intl.NumberFormat(tag, { style: 'currency', currency }).format(1);
+  const [prefix = '', suffix = ''] = sample.replace(/[\u200e\u200f\u061c]/g, '').split(/1(?:\D0+)?/);
+  const plain = new Intl.NumberFormat(tag);
+  return {
+    prefix,
+    suffix,
+    decimalMark: plain.format(1.5).includes(',') ? ',' : '.',
+    hasCents: /1\D0/.test(sample),
+    groupDigits: (whole) => plain.format(whole),
+  };
+}
+
+/** The large and small halves of an amount: "−$1,234" and ".50". Without cents it rounds down. */
+export function moneyParts(cents: Cents, style: MoneyStyle, trim = false): [string, string] {
+  const shown = Math.abs(style.hasCents ? cents : Math.floor(cents / 100) * 100);
+  const fraction = shown % 100;
+  const whole = style.groupDigits((shown - fraction) / 100);
+  const hideFraction = !style.hasCents || (trim && fraction === 0);
+  return [
+    (cents < 0 ? '−' : '') + style.prefix + whole,
+    (hideFraction ? '' : style.decimalMark + String(fraction).padStart(2, '0')) + style.suffix,
+  ];
+}
+
+/** With `trim`, a whole amount drops its ".00", as sentences do. */
+export function formatMoney(cents: Cents, style: MoneyStyle, trim = false): string {
+  return moneyParts(cents, style, trim).join('');
+}
+
+/** "-1234.50": no symbol or grouping. */
+export function plainAmount(cents: Cents, decimalMark = '.'): string {
+  const digits = String(Math.abs(cents)).padStart(3, '0');
+  return (cents < 0 ? '-' : '') + digits.slice(0, -2) + decimalMark + digits.slice(-2);
+}
+
+/** The text that an amount field starts with. */
+export function editableAmount(cents: Cents, style: MoneyStyle): string {
+  const text = plainAmount(cents, style.decimalMark);
+  return !style.hasCents && cents % 100 === 0 ? text.slice(0, -3) : text;
+}

@@ -1,0 +1,40 @@
+import type { Day } from '../calendar/day';
+import { toWorkingDay } from '../calendar/working-days';
+import type { Entry, Household } from '../records';
+import { type Occurrence, openOfKind } from '../series/occurrences';
+
+/** Pay often lands this many days before its date. */
+const EARLY_PAY_DAYS = 5;
+/** A payment can take this many days to leave the bank. */
+export const PENDING_DAYS = 3;
+/** A typed balance older than this asks for a check-in. */
+const FRESH_DAYS = 3;
+
+export const isBalanceFresh = ({ account }: Household, today: Day) => today - account.typed.day <= FRESH_DAYS;
+
+/** Whether the last typed balance could already include this, so that the user has to be asked. */
+export function mayBeInBalance({ account }: Household, { series, date }: Occurrence): boolean {
+  return account.typed.day >= date - (series.kind === 'income' ? EARLY_PAY_DAYS : 0);
+}
+
+export interface CheckInItem {
+  occurrence: Occurrence;
+  tickedAtFirst: boolean;
+}
+
+/** What a newly typed balance may already include. */
+export function checkInItems(household: Household, today: Day): CheckInItem[] {
+  const aWorkingDayHasPassed = (date: Day) => toWorkingDay(date + 1, 1, household.settings.holidays) < today;
+  return [
+    ...openOfKind(household, 'bill', { through: today }),
+    ...openOfKind(household, 'income', { through: today + EARLY_PAY_DAYS }),
+  ].map((occurrence) => ({
+    occurrence,
+    tickedAtFirst: occurrence.series.autopay && aWorkingDayHasPassed(occurrence.date),
+  }));
+}
+
+/** Whether this is a payment that the bank may not show yet. */
+export function mayBePending(entry: Entry, today: Day): boolean {
+  return entry.changeCents < 0 && entry.kind !== 'balance' && today - entry.day <= PENDING_DAYS;
+}

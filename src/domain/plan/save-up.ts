@@ -1,0 +1,24 @@
+import type { Day } from '../calendar/day';
+import type { Cents } from '../money/money-format';
+import type { Household } from '../records';
+import { nextOpen, type Occurrence, previousDate } from '../series/occurrences';
+
+export interface SaveUp {
+  occurrence: Occurrence;
+  heldCents: Cents;
+}
+
+/** The share of each save-up bill beyond the window that will have built up by the window's end. */
+export function saveUps({ series, settings }: Household, afterWindow: Day): SaveUp[] {
+  const found: SaveUp[] = [];
+  for (const bill of series) {
+    if (bill.saveUpSince === null) continue;
+    const occurrence = nextOpen(bill, settings.holidays);
+    if (!occurrence || occurrence.date < afterWindow) continue;
+    const start = Math.max(bill.saveUpSince, previousDate(occurrence, settings.holidays) ?? -Infinity);
+    const passed = afterWindow - start;
+    const heldCents = passed > 0 ? Math.ceil((occurrence.dueCents * passed) / (occurrence.date - start)) : 0;
+    found.push({ occurrence, heldCents });
+  }
+  return found;
+}

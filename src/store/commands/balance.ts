@@ -1,0 +1,42 @@
+import { type Cents, sumCents } from '@/domain/money/money-format';
+import type { Entry } from '@/domain/records';
+import type { OccurrenceRef } from '@/domain/series/occurrences';
+
+import type { Command } from '../draft';
+import { settle } from './occurrence';
+
+export interface CheckIn {
+  amountCents: Cents;
+  /** Bills and pay that are already in the typed figure. */
+  included?: readonly OccurrenceRef[];
+  /** Payments that have not left the bank yet. */
+  pending?: readonly Entry[];
+}
+
+export const checkIn =
+  ({ amountCents, included = [], pending = [] }: CheckIn): Command<Entry> =>
+  (draft) => {
+    const balanceCents = amountCents + sumCents(pending, (payment) => payment.changeCents);
+    const pendingSeqs = pending.map(({ seq }) => seq);
+    const entry = draft.record({
+      kind: 'balance',
+      name: '',
+      amountCents,
+      changeCents: balanceCents - draft.household.account.balanceCents,
+      pendingSeqs,
+    });
+    draft.setAccount({ typed: { seq: entry.seq, day: entry.day, pendingSeqs } });
+    for (const ref of included) settle(ref, { inBalance: true })(draft);
+    return entry;
+  };
+
+export const spend =
+  (amountCents: Cents, name = ''): Command<Entry> =>
+  (draft) =>
+    draft.record({ kind: 'spent', name, amountCents, changeCents: -amountCents });
+
+/** Money in that belongs to no schedule. */
+export const gotPaid =
+  (amountCents: Cents, name = ''): Command<Entry> =>
+  (draft) =>
+    draft.record({ kind: 'received', name, amountCents, changeCents: amountCents });

@@ -1,0 +1,108 @@
+import type { Cents } from '@/domain/money/money-format';
+import { mayBeInBalance } from '@/domain/plan/check-in';
+import type { Rule, Series } from '@/domain/records';
+import { changeAmount, changeSchedule, type ScheduleEdit, stopFuture } from '@/domain/series/edit';
+import { openOccurrences, refOf } from '@/domain/series/occurrences';
+
+import { type Command, type Draft, Refusal } from '../draft';
+import { settle } from './occurrence';
+
+export const DEFAULT_LEAD_DAYS = 2;
+
+export interface SeriesDetails extends Partial<
+  Pick<Series, 'name' | 'autopay' | 'reminderLeadDays' | 'note'>
+> {
+  saveUp?: boolean;
+  /** The income that sets payday. */
+  main?: boolean;
+}
+
+export interface NewSeries extends SeriesDetails {
+  kind: Series['kind'];
+  name: string;
+  amountCents: Cents;
+  rule: Rule;
+  source?: Series['source'];
+  /** Its dates before today are settled already. */
+  pastIsSettled?: boolean;
+}
+
+/** Only what the user changed, so that an edit never undoes another window's. */
+export interface SeriesEdit extends SeriesDetails {
+  amountCents?: Cents;
+  schedule?: ScheduleEdit;
+}
+
+function putWithDetails(draft: Draft, series: Series, details: SeriesDetails) {
+  const { saveUp = series.saveUpSince !== null, main } = details;
+  draft.putSeries({
+    ...series,
+    name: details.name ?? series.name,
+    autopay: details.autopay ?? series.autopay,
+    reminderLeadDays: details.reminderLeadDays ?? series.reminderLeadDays,
+    note: details.note ?? series.note,
+    saveUpSince: saveUp ? (series.saveUpSince ?? draft.today) : null,
+  });
+  const isMain = draft.household.settings.mainIncomeId === series.id;
+  if (main !== undefined && main !== isMain) draft.setSettings({ mainIncomeId: main ? series.id : null });
+}
+
+function mustExist(draft: Draft, id: string): Series {
+  const series = draft.findSeries(id);
+  if (!series) throw new Refusal('This has been settled or deleted in the meantime.');
+  return series;
+}
+
+/** Returns the new bill's or income's id. */
+export const addSeries =
+  (input: NewSeries): Command<string> =>
+  (draft) => {
+    const { kind, name, amountCents, rule, source = 'manual' } = input;
+    const series: Series = {
+      id: draft.newId(),
+      order: draft.nextNumber(),
+      kind,
+      name,
+      amountCents,
+      rule,
+      firstPlace: 0,
+      nextPlace: 0,
+      marks: [],
+      autopay: false,
+      saveUpSince: null,
+      reminderLeadDays: DEFAULT_LEAD_DAYS,
+      note: '',
+      source,
+      createdAt: draft.now.toISOString(),
+    };
+    putWithDetails(draft, series, input);
+    if (input.pastIsSettled) {
+      for (const past of openOccurrences(series, draft.context.holidays, { through: draft.today - 1 })) {
+        settle(refOf(past), { inBalance: mayBeInBalance(draft.household, past) })(draft);
+      }
+    }
+    return series.id;
+  };
+
+export const editSeries =
+  (id: string, edit: SeriesEdit): Command =>
+  (draft) => {
+    let series = mustExist(draft, id);
+    // The amount goes first, so that it reaches an occurrence that the new date makes overdue.
+    if (edit.amountCents !== undefined) series = changeAmount(series, edit.amountCents, draft.context);
+    if (edit.schedule) series = changeSchedule(series, edit.schedule, draft.context);
+    putWithDetails(draft, series, edit);
+  };
+
+/** Removes every open occurrence. Payments stay in history. */
+export const deleteSeries =
+  (id: string): Command =>
+  (draft) => {
+    draft.removeSeries(id);
+    if (draft.household.settings.mainIncomeId === id) draft.setSettings({ mainIncomeId: null });
+  };
+
+export const stopSeries =
+  (id: string): Command =>
+  (draft) =>
+    draft.putSeries(stopFuture(mustExist(draft, id), draft.context));

@@ -1,0 +1,38 @@
+import type { Entry, WhatIf } from '@/domain/records';
+
+import type { Command } from '../draft';
+import { settle } from './occurrence';
+import { addSeries } from './series';
+
+export type NewWhatIf = Omit<WhatIf, 'id' | 'order'>;
+
+export const stage =
+  (whatIf: NewWhatIf): Command<string> =>
+  (draft) => {
+    const id = draft.newId();
+    draft.putWhatIf({ ...whatIf, id, order: draft.nextNumber() });
+    return id;
+  };
+
+export const unstage =
+  (id: string): Command =>
+  (draft) =>
+    draft.removeWhatIf(id);
+
+/** Makes a what-if real. A repeating one carries on as a bill or an income. */
+export const realize =
+  (id: string, inBalance: boolean): Command<Entry | null> =>
+  (draft) => {
+    const whatIf = draft.household.whatIfs.find((it) => it.id === id);
+    if (!whatIf) return null;
+    const { kind, label: name, amountCents, date: first, repeat } = whatIf;
+    const isPurchase = kind === 'purchase';
+    draft.removeWhatIf(id);
+    if (!repeat) {
+      const changeCents = inBalance ? 0 : isPurchase ? -amountCents : amountCents;
+      return draft.record({ kind: isPurchase ? 'spent' : 'received', name, amountCents, changeCents });
+    }
+    const rule = { first, repeat, shift: 'none' } as const;
+    const seriesId = addSeries({ kind: isPurchase ? 'bill' : 'income', name, amountCents, rule })(draft);
+    return settle({ seriesId, place: 0 }, { inBalance })(draft);
+  };

@@ -1,0 +1,36 @@
+import { type Day, toIso } from '@/domain/calendar/day';
+import { makePlan } from '@/domain/plan/plan';
+import type { Household, Series } from '@/domain/records';
+import { openOccurrences } from '@/domain/series/occurrences';
+
+/** What a `show` step prints. */
+export function show(household: Household, today: Day) {
+  const { safeCents, nextPayday, perDayCents, warning, lookAhead, forecast } = makePlan(household, today);
+  return {
+    balance: household.account.balanceCents,
+    safeToSpend: safeCents,
+    nextPayday: nextPayday === null ? null : toIso(nextPayday),
+    daysToPayday: nextPayday === null ? null : nextPayday - today,
+    perDay: perDayCents,
+    warning: warning && {
+      name: warning.outflow?.name ?? null,
+      date: toIso(warning.day.date),
+      balance: warning.day.sureCents,
+    },
+    lookAhead: lookAhead && {
+      free: lookAhead.freeCents,
+      name: lookAhead.outflow?.name ?? null,
+      date: toIso(lookAhead.date),
+    },
+    forecast: forecast.map((day) => day.balanceCents),
+  };
+}
+
+export function openDates({ series, settings }: Household, finished: Series[], through: Day) {
+  const dates = new Map<string, string[]>();
+  for (const it of [...series, ...finished].sort((a, b) => a.order - b.order)) {
+    const open = openOccurrences(it, settings.holidays, { through }).map(({ date }) => toIso(date));
+    dates.set(it.name, [...(dates.get(it.name) ?? []), ...open].sort());
+  }
+  return Object.fromEntries(dates);
+}
