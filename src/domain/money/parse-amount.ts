@@ -7,7 +7,7 @@ const LONGEST_TEXT = 64;
 const MINUS = /[-\u2010-\u2015\u2212\ufe63\uff0d]/g;
 /** A symbol or an ISO code. Other letters may change the value ("2k", "30 DR"), so they are refused. */
 const CURRENCY =
-  /^(?:[A-Z]{0,3}[$¢£¤¥₠-₿฿円元￥]|[A-Z]{3}|kr\.?|Kr\.?|zł|Kč|Ft|Fr\.?|lei|Rs\.?|Rp|RM|Ksh|S\/|R)?$/;
+  /^(?:[A-Z]{0,3}[$£¤¥₠-₿฿円元￥]|[A-Z]{3}|kr\.?|Kr\.?|zł|Kč|Ft|Fr\.?|lei|Rs\.?|Rp|RM|Ksh|S\/|R)?$/;
 /** Thousands, or lakhs and crores, with one kind of mark throughout. */
 const GROUPED = /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
 

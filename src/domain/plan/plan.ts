@@ -1,9 +1,9 @@
 import type { Day } from '../calendar/day';
 import { type Cents, sumCents } from '../money/money-format';
 import type { Household } from '../records';
-import { nextOpen, type Occurrence } from '../series/occurrences';
 import { type Flow, largestOutflow, lowestDay, type PlanDay, walkDays } from './flows';
 import { type SaveUp, saveUps } from './save-up';
+import { nextOpen, type Occurrence } from '../series/occurrences';
 
 const LOOK_AHEAD_AFTER_PAYDAY = 35;
 export const WINDOW_WITHOUT_PAYDAY = 14;

@@ -35,8 +35,10 @@ export function remedyText({ day, lowerDay }: Warning, bufferCents: Cents, forma
 export function lookAheadPhrase(lookAhead: LookAhead, plan: Plan, format: Format): Phrase {
   const { freeCents, outflow, planned, shortFrom } = lookAhead;
   const date = [format.day(lookAhead.date)];
-  if (shortFrom !== null)
-    return phrase`You need ${format.short(-freeCents)} more by ${[format.day(shortFrom)]}.`;
+  if (shortFrom !== null) {
+    const sooner = shortFrom < lookAhead.date ? `, some of it by ${format.day(shortFrom)}` : '';
+    return phrase`You need ${format.short(-freeCents)} more by ${date}${[sooner]}.`;
+  }
 
   const gap = format.short(plan.safeCents - freeCents);
   const heldBack = plan.figureCents < plan.safeCents;

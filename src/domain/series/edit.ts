@@ -59,7 +59,7 @@ export function replaceableOverdue(
     .sort((a, b) => distance(a) - distance(b))[0];
 }
 
-/** Open occurrences that an edit reaches and that have a mark. */
+/** The open occurrences that an edit reaches, at least as far as the last one with a mark. */
 function markedAhead(series: Series, context: EditContext): Occurrence[] {
   const limit = Math.max(0, highestPlace(series) - series.nextPlace + 1) + series.marks.length;
   return openOccurrences(series, context.holidays, { from: editableFrom(series, context), limit });
@@ -174,7 +174,7 @@ function endAfter(series: Series, remaining: number, { today, holidays }: EditCo
  * paid or has its own total keeps its place, which history points to, and takes its successor's date.
  */
 function restart(series: Series, rule: Rule, ahead: Occurrence[], { holidays }: EditContext): Series {
-  const firstPlace = highestPlace(series) + 1;
+  const firstPlace = Math.max(highestPlace(series), ...ahead.map(({ place }) => place)) + 1;
   const marks: Mark[] = [];
   let slot = slotFrom(rule, 0);
   for (const open of ahead) {

@@ -1,0 +1,3 @@
+// uuid needs this on Hermes, before anything makes an id.
+import 'react-native-get-random-values';
+import 'expo-router/entry';

@@ -1,0 +1,1 @@
+export { BillEditorRoute as default } from '@/screens/series-editor/editor-route';

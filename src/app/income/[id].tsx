@@ -1,0 +1,1 @@
+export { IncomeEditorRoute as default } from '@/screens/series-editor/editor-route';

@@ -1,0 +1,1 @@
+export { Paydays as default } from '@/screens/paydays/paydays';

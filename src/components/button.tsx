@@ -1,0 +1,85 @@
+import { StyleSheet, View } from 'react-native';
+
+import { type Glyph, Icon } from './icon';
+import { Text } from './text';
+import { type ColorName, radius, space, TARGET, useColors } from './theme';
+import { Touchable } from './touchable';
+
+const KINDS = {
+  primary: { ground: 'accent', ink: 'onAccent' },
+  secondary: { ground: 'well', ink: 'text' },
+  soft: { ground: 'softAccent', ink: 'accent' },
+  danger: { ground: 'negativeGround', ink: 'negative' },
+  plain: { ground: null, ink: 'accent' },
+} satisfies Record<string, { ground: ColorName | null; ink: ColorName }>;
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  kind?: keyof typeof KINDS;
+  glyph?: Glyph;
+  /** Shares a line with other buttons. */
+  grow?: boolean;
+  compact?: boolean;
+  disabled?: boolean;
+  /** For a screen reader, where the label alone does not say what it acts on. */
+  spokenLabel?: string;
+}
+
+export function Button({ label, kind = 'primary', glyph, grow, compact, spokenLabel, ...rest }: Props) {
+  const colors = useColors();
+  const { ground, ink } = KINDS[kind];
+  return (
+    <Touchable
+      aria-label={spokenLabel}
+      style={[
+        styles.button,
+        !compact && styles.full,
+        grow && styles.grow,
+        ground && { backgroundColor: colors[ground] },
+      ]}
+      {...rest}
+    >
+      {glyph && <Icon glyph={glyph} color={ink} size={19} />}
+      <Text variant={compact ? 'label' : 'strong'} color={ink} center style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps {
+  label: string;
+  glyph: Glyph;
+  onPress: () => void;
+  color?: ColorName;
+  ring?: boolean;
+}
+
+export function IconButton({ label, glyph, onPress, color = 'text', ring }: IconButtonProps) {
+  const colors = useColors();
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.centered}>
+      <View style={[styles.centered, ring && [styles.ring, { borderColor: colors[color] }]]}>
+        <Icon glyph={glyph} color={color} size={ring ? 19 : 22} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    borderRadius: radius.m,
+  },
+  full: { minHeight: 52, borderRadius: 16 },
+  grow: { flexGrow: 1, flexBasis: 120 },
+  label: { flexShrink: 1 },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  ring: { width: TARGET - 6, height: TARGET - 6, borderRadius: radius.round, borderWidth: 1.5 },
+});

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../text';
+import { radius, space, useColors } from '../theme';
+
+export interface FieldProps {
+  label: string;
+  error?: string;
+  hint?: string;
+  /** Shares a line with another field. */
+  grow?: boolean;
+}
+
+export interface ValueProps<Value> extends FieldProps {
+  value: Value;
+  onChange: (value: Value) => void;
+  onBlur?: () => void;
+}
+
+/** A label above a control, and its error or hint below. */
+export function Field({
+  label,
+  error,
+  hint,
+  grow,
+  fullWidth,
+  children,
+}: FieldProps & { fullWidth?: boolean; children: ReactNode }) {
+  const below = error ?? hint;
+  return (
+    <View style={[styles.field, grow && styles.grow, grow && fullWidth && styles.fullWidth]}>
+      <Text variant="label" color="muted" style={styles.inset}>
+        {label}
+      </Text>
+      {children}
+      {below !== undefined && (
+        <Text
+          variant="small"
+          color={error ? 'negative' : 'muted'}
+          role={error ? 'alert' : undefined}
+          style={styles.inset}
+        >
+          {below}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function InputBox({
+  focused,
+  invalid,
+  children,
+}: {
+  focused: boolean;
+  invalid: boolean;
+  children: ReactNode;
+}) {
+  const colors = useColors();
+  const borderColor = invalid ? colors.negative : focused ? colors.accent : colors.line;
+  return <View style={[styles.box, { backgroundColor: colors.card, borderColor }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  grow: { flexGrow: 1, flexBasis: 140, alignSelf: 'flex-start' },
+  fullWidth: { flexBasis: '100%' },
+  inset: { paddingHorizontal: 2 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 52,
+    paddingHorizontal: space.m,
+    borderWidth: 2,
+    borderRadius: radius.m,
+  },
+});

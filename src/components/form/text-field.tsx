@@ -1,0 +1,67 @@
+import { type ReactNode, use, useEffect, useRef, useState } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { FrameContext } from '../sheet/frame-context';
+import { fontFamily, MAX_TEXT_SCALE, space, useColors } from '../theme';
+import { Field, InputBox, type ValueProps } from './field';
+
+export interface TextFieldProps extends ValueProps<string>, Omit<TextInputProps, keyof ValueProps<string>> {
+  before?: ReactNode;
+  after?: ReactNode;
+}
+
+export function TextField(props: TextFieldProps) {
+  const { label, error, hint, grow, onChange, onBlur, before, after, style, autoFocus, ...rest } = props;
+  const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  const Input = use(FrameContext)?.Input ?? TextInput;
+  const input = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (!autoFocus) return;
+    // A browser would scroll a sheet that is still sliding in, to bring the field into view.
+    const element = input.current as unknown as { focus(options?: FocusOptions): void } | null;
+    const timer = setTimeout(() =>
+      Platform.OS === 'web' ? element?.focus({ preventScroll: true }) : element?.focus(),
+    );
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
+  return (
+    <Field label={label} error={error} hint={hint} grow={grow}>
+      <InputBox focused={focused} invalid={error !== undefined}>
+        {before}
+        <Input
+          ref={input}
+          aria-label={label}
+          aria-invalid={error !== undefined}
+          autoComplete="off"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          placeholderTextColor={colors.muted}
+          style={[styles.input, { color: colors.text }, style]}
+          onChangeText={onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
+          {...rest}
+        />
+        {after}
+      </InputBox>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The box around it shows the focus.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    fontFamily,
+    fontSize: 17,
+    paddingVertical: space.m,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

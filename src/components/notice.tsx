@@ -1,0 +1,49 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+
+import type { Phrase } from '@/domain/phrase';
+
+import { type Glyph, Icon } from './icon';
+import { Column, Line } from './stack';
+import { PhraseText, Text } from './text';
+import { type ColorName, radius, space, useColors } from './theme';
+
+const TONES = {
+  good: { ground: 'softAccent', ink: 'accent', glyph: CircleCheck },
+  info: { ground: 'well', ink: 'text', glyph: Info },
+  warning: { ground: 'warningGround', ink: 'warning', glyph: TriangleAlert },
+  error: { ground: 'negativeGround', ink: 'negative', glyph: CircleAlert },
+} satisfies Record<string, { ground: ColorName; ink: ColorName; glyph: Glyph }>;
+
+interface Props {
+  tone: keyof typeof TONES;
+  text: string | Phrase;
+  detail?: string;
+  /** Buttons, under the words. */
+  children?: ReactNode;
+}
+
+export function Notice({ tone, text, detail, children }: Props) {
+  const { ground, ink, glyph } = TONES[tone];
+  const backgroundColor = useColors()[ground];
+  return (
+    <Line
+      role={tone === 'error' ? 'alert' : undefined}
+      style={{ backgroundColor, alignItems: 'flex-start', borderRadius: radius.m + 2, padding: space.m + 2 }}
+    >
+      <Icon glyph={glyph} color={ink} size={20} />
+      <Column gap="xs" grow>
+        <PhraseText phrase={typeof text === 'string' ? [text] : text} variant="small" color={ink} />
+        {detail !== undefined && (
+          <Text variant="small" color={ink}>
+            {detail}
+          </Text>
+        )}
+        {children}
+      </Column>
+    </Line>
+  );
+}

@@ -1,0 +1,87 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+
+import { Icon } from './icon';
+import { Line } from './stack';
+import { Text } from './text';
+import { type ColorName, space } from './theme';
+import { Touchable } from './touchable';
+
+interface Props extends AccessibilityProps {
+  title: string;
+  titleColor?: ColorName;
+  detail?: string;
+  detailColor?: ColorName;
+  leading?: ReactNode;
+  /** An amount or a short value. It drops below the title when the two do not fit side by side. */
+  value?: ReactNode;
+  /** Part of the row's own target: a chevron when true. */
+  trailing?: ReactNode;
+  /** A second target beside the row. */
+  action?: ReactNode;
+  onPress?: () => void;
+}
+
+export function Row(props: Props) {
+  const {
+    title,
+    titleColor,
+    detail,
+    detailColor = 'muted',
+    leading,
+    value,
+    trailing,
+    action,
+    onPress,
+    ...access
+  } = props;
+  const content = (
+    <>
+      {leading}
+      <View style={styles.middle}>
+        <View style={styles.words}>
+          <Text variant="strong" color={titleColor}>
+            {title}
+          </Text>
+          {detail ? (
+            <Text variant="small" color={detailColor}>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {typeof value === 'string' ? <Text color="muted">{value}</Text> : value}
+      </View>
+      {trailing === true ? <Icon glyph={ChevronRight} color="muted" size={18} /> : trailing}
+    </>
+  );
+  const style = [styles.main, action ? styles.beforeAction : null];
+  return (
+    <Line gap="xs" style={action ? styles.withAction : null}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={style} {...access}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={style}>{content}</View>
+      )}
+      {action}
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    minHeight: 56,
+    paddingVertical: 10,
+    paddingHorizontal: space.l,
+  },
+  beforeAction: { paddingRight: space.xs },
+  withAction: { paddingRight: 10 },
+  middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+});

@@ -1,0 +1,133 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './button';
+import { CardSlice } from './card';
+import { Column, Line } from './stack';
+import { Heading } from './text';
+import { column, space, useColors } from './theme';
+
+interface FrameProps {
+  title?: string;
+  /** Puts the title in a bar with a back button, for a screen above the tabs. */
+  onBack?: () => void;
+  /** A button beside the title. */
+  action?: ReactNode;
+  /** Stays in view, above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+function Frame({ title, onBack, action, footer, children }: FrameProps) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: useColors().background }]}
+    >
+      <TopInset />
+      {onBack && (
+        <Line gap="xs" style={[column, styles.bar]}>
+          <IconButton label="Back" glyph={ChevronLeft} onPress={onBack} />
+          <Heading level={1} variant="heading" style={styles.fill}>
+            {title}
+          </Heading>
+          {action}
+        </Line>
+      )}
+      {children}
+      {footer ? (
+        <Column gap="s" style={[column, styles.footer, { paddingBottom: Math.max(bottom, space.l) }]}>
+          {footer}
+        </Column>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+function TopInset() {
+  return <View style={{ height: useSafeAreaInsets().top }} />;
+}
+
+function LargeTitle({ title, onBack, action }: FrameProps) {
+  if (title === undefined || onBack) return null;
+  return (
+    <Line spread wrap style={styles.largeTitle}>
+      <Heading level={1} style={styles.shrink}>
+        {title}
+      </Heading>
+      {action}
+    </Line>
+  );
+}
+
+export function Screen({ children, ...frame }: FrameProps) {
+  return (
+    <Frame {...frame}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[column, styles.content, styles.spaced]}
+      >
+        <LargeTitle {...frame} />
+        {children}
+      </ScrollView>
+    </Frame>
+  );
+}
+
+interface ListProps<Item> extends FrameProps {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+  empty?: ReactElement;
+  onEndReached?: () => void;
+}
+
+/** A screen that ends in a list of any length. Its children stand above the list. */
+export function ListScreen<Item>({
+  items,
+  keyOf,
+  renderRow,
+  empty,
+  onEndReached,
+  children,
+  ...frame
+}: ListProps<Item>) {
+  return (
+    <Frame {...frame}>
+      <FlatList
+        data={items}
+        keyExtractor={keyOf}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[column, styles.content]}
+        windowSize={7}
+        onEndReached={onEndReached}
+        ListEmptyComponent={empty}
+        ListHeaderComponent={
+          <Column gap="l" style={styles.listHeader}>
+            <LargeTitle {...frame} />
+            {children}
+          </Column>
+        }
+        renderItem={({ item, index }) => (
+          <CardSlice first={index === 0} last={index === items.length - 1}>
+            {renderRow(item)}
+          </CardSlice>
+        )}
+      />
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  bar: { padding: space.s, paddingBottom: 0 },
+  largeTitle: { paddingTop: space.s, paddingLeft: space.xs, minHeight: 52 },
+  content: { padding: space.l, paddingBottom: 88 },
+  spaced: { gap: space.l },
+  listHeader: { paddingBottom: space.l },
+  footer: { paddingHorizontal: space.l, paddingTop: space.s },
+});

@@ -1,0 +1,31 @@
+import type { ComponentProps } from 'react';
+
+import { Button } from '../button';
+import { Text } from '../text';
+import { Sheet } from './sheet';
+import { useSheets } from './sheet-host';
+
+export interface Answer extends Pick<ComponentProps<typeof Button>, 'label' | 'kind'> {
+  onPress?: () => void;
+}
+
+/** A question with a button for each answer. Any of them closes it. */
+export function QuestionSheet({ title, text, answers }: { title: string; text: string; answers: Answer[] }) {
+  const { close } = useSheets();
+  const buttons = answers.map(({ label, kind = 'secondary', onPress }) => (
+    <Button
+      key={label}
+      label={label}
+      kind={kind}
+      onPress={() => {
+        close();
+        onPress?.();
+      }}
+    />
+  ));
+  return (
+    <Sheet title={title} footer={buttons}>
+      <Text color="muted">{text}</Text>
+    </Sheet>
+  );
+}

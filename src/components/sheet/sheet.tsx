@@ -1,0 +1,66 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, use, useEffect, useState } from 'react';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../button';
+import { Column, Line } from '../stack';
+import { Heading } from '../text';
+import { space } from '../theme';
+import { FrameContext } from './frame-context';
+import { useSheets } from './sheet-host';
+
+/** The handle, and a strip of the screen behind. */
+const HEADROOM = 44;
+
+function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const shown = Keyboard.addListener('keyboardDidShow', (event) => setHeight(event.endCoordinates.height));
+    const hidden = Keyboard.addListener('keyboardDidHide', () => setHeight(0));
+    return () => [shown, hidden].forEach((subscription) => subscription.remove());
+  }, []);
+  return height;
+}
+
+interface Props {
+  title: string;
+  dirty?: boolean;
+  /** Stays in view, above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The inside of a bottom sheet. Open one with `useSheets().show`. */
+export function Sheet({ title, dirty = false, footer, children }: Props) {
+  const { close } = useSheets();
+  const describe = use(FrameContext)?.describe;
+  const { top, bottom } = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height - top - HEADROOM - useKeyboardHeight();
+
+  useEffect(() => describe?.({ title, dirty }), [describe, title, dirty]);
+
+  return (
+    <View style={{ maxHeight, paddingBottom: Math.max(bottom, space.l) }}>
+      <Line style={styles.header}>
+        <Heading style={styles.title}>{title}</Heading>
+        <IconButton label="Close" glyph={X} color="muted" onPress={close} />
+      </Line>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {footer ? (
+        <Column gap="s" style={styles.footer}>
+          {footer}
+        </Column>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: space.xl, paddingRight: space.s },
+  title: { flex: 1 },
+  content: { gap: space.l, paddingHorizontal: space.xl, paddingVertical: space.s },
+  footer: { paddingHorizontal: space.xl, paddingTop: space.s },
+});

@@ -1,0 +1,79 @@
+import X from 'lucide-react-native/icons/x';
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './button';
+import { Line } from './stack';
+import { Text } from './text';
+import { column, radius, space, useColors } from './theme';
+import { Touchable } from './touchable';
+
+export interface Toast {
+  text: string;
+  action?: { label: string; onPress: () => void };
+  /** Stays until it is dismissed. */
+  isError?: boolean;
+}
+
+const SHOWN_MS = 8000;
+/** Clears the tab bar, and a form's Save button. */
+const LIFT = 80;
+
+const ToastContext = createContext<(toast: Toast | null) => void>(() => undefined);
+
+export const useToast = () => use(ToastContext);
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const [toast, setToast] = useState<Toast | null>(null);
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.text);
+    if (toast.isError) return;
+    const timer = setTimeout(() => setToast(null), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      <View role="status" aria-live="polite" style={[styles.layer, { bottom: bottom + LIFT }]}>
+        {toast && (
+          <Line
+            gap="xs"
+            style={[column, styles.toast, { backgroundColor: colors[toast.isError ? 'negative' : 'text'] }]}
+          >
+            <Text variant="small" color="background" style={styles.text}>
+              {toast.text}
+            </Text>
+            {toast.action && (
+              <Touchable
+                style={styles.action}
+                onPress={() => {
+                  setToast(null);
+                  toast.action?.onPress();
+                }}
+              >
+                <Text variant="strong" color="background">
+                  {toast.action.label}
+                </Text>
+              </Touchable>
+            )}
+            <IconButton label="Dismiss" glyph={X} color="background" onPress={() => setToast(null)} />
+          </Line>
+        )}
+      </View>
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', left: space.l, right: space.l, pointerEvents: 'box-none' },
+  toast: { borderRadius: radius.m, paddingLeft: space.l, padding: space.xs },
+  text: { flex: 1, paddingVertical: space.s },
+  action: { justifyContent: 'center', paddingHorizontal: space.s },
+});

@@ -1,0 +1,116 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useFormat } from '@/components/format';
+import { Icon } from '@/components/icon';
+import { useSheets } from '@/components/sheet/sheet-host';
+import { Column, Line } from '@/components/stack';
+import { Heading, Text } from '@/components/text';
+import { column, radius, space, useColors } from '@/components/theme';
+import { Touchable } from '@/components/touchable';
+import { relativeDay } from '@/domain/calendar/day-format';
+import { type Cents, moneyParts } from '@/domain/money/money-format';
+import { isBalanceFresh } from '@/domain/plan/check-in';
+import { countdownText } from '@/domain/plan/wording';
+import { useHousehold, usePlan } from '@/store/hooks';
+
+import { LookAheadLine } from './look-ahead-line';
+import { PayPeriodStrip } from './pay-period-strip';
+import { SumSheet } from './sum-sheet';
+import { CheckInSheet } from '../check-in/check-in-sheet';
+
+const LARGEST_SIZE = 58;
+/** A bold digit's width, as a share of the font size. */
+const DIGIT_WIDTH = 0.64;
+const SMALL_PART = 0.5;
+
+function Figure({ cents }: { cents: Cents }) {
+  const [large, small] = moneyParts(cents, useFormat().style);
+  const room = Math.min(useWindowDimensions().width, column.maxWidth) - 2 * (space.l + space.xl);
+  const fontSize = Math.min(LARGEST_SIZE, room / (DIGIT_WIDTH * (large.length + small.length * SMALL_PART)));
+  const negative = cents < 0 ? 'onFigureNegative' : undefined;
+  return (
+    <Text
+      testID="figure"
+      aria-live="polite"
+      allowFontScaling={false}
+      color={negative ?? 'onFigure'}
+      style={[styles.figure, { fontSize, lineHeight: fontSize * 1.15 }]}
+    >
+      {large}
+      <Text
+        allowFontScaling={false}
+        color={negative ?? 'onFigureMuted'}
+        style={[styles.cents, { fontSize: fontSize * SMALL_PART, lineHeight: fontSize * 1.15 }]}
+      >
+        {small}
+      </Text>
+    </Text>
+  );
+}
+
+export function FigureCard() {
+  const household = useHousehold();
+  const plan = usePlan();
+  const format = useFormat();
+  const colors = useColors();
+  const sheets = useSheets();
+  const { figureCents, perDayCents, nextPayday, today } = plan;
+  const { account, settings } = household;
+  const fresh = isBalanceFresh(household, today);
+  const hasBill = household.series.some(({ kind }) => kind === 'bill');
+
+  let caption: string | null = null;
+  if (figureCents < 0) {
+    const of = settings.bufferCents > 0 ? 'bills and buffer' : 'bills';
+    caption = `${format.short(-figureCents)} short of your ${of}${nextPayday === null ? '' : ' before payday'}`;
+  } else if (hasBill && fresh) {
+    caption =
+      perDayCents > 0
+        ? `${format.short(perDayCents)} a day keeps every bill covered`
+        : 'Nothing to spare per day';
+  }
+
+  return (
+    <Column style={[styles.card, { backgroundColor: colors.figure }]}>
+      <Line spread wrap gap="xs">
+        <Heading level={1} variant="body" color="onFigure">
+          Safe to spend
+        </Heading>
+        <View style={[styles.pill, { backgroundColor: colors.figureTrack }]}>
+          <Text variant="label" color="onFigure">
+            {countdownText(plan)}
+          </Text>
+        </View>
+      </Line>
+      <Touchable
+        aria-label={`${format.money(figureCents)} safe to spend. Show the sum`}
+        onPress={() => sheets.show(<SumSheet />)}
+      >
+        <Figure cents={figureCents} />
+      </Touchable>
+      {caption !== null && (
+        <Text color={figureCents < 0 ? 'onFigureNegative' : 'onFigureMuted'}>{caption}</Text>
+      )}
+      <PayPeriodStrip />
+      <LookAheadLine />
+      <Touchable style={styles.balance} onPress={() => sheets.show(fresh ? <SumSheet /> : <CheckInSheet />)}>
+        <Text variant="small" color={fresh ? 'onFigureMuted' : 'onFigureWarning'} style={styles.balanceText}>
+          Balance {format.money(account.balanceCents)} · updated{' '}
+          {relativeDay(Math.min(account.typed.day, today), today)}
+          {!fresh && '. Check in to keep this right.'}
+        </Text>
+        <Icon glyph={ChevronRight} color="onFigureMuted" size={18} />
+      </Touchable>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.xl, padding: space.xl, paddingBottom: space.xs },
+  pill: { borderRadius: radius.round, paddingHorizontal: space.m, paddingVertical: space.xs },
+  figure: { fontWeight: '700', letterSpacing: -1.5 },
+  cents: { fontWeight: '700', letterSpacing: -0.5 },
+  balance: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  balanceText: { flex: 1, paddingVertical: space.s },
+});

@@ -1,0 +1,64 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+
+import { Button } from '@/components/button';
+import { Rows, Section } from '@/components/card';
+import { EmptyState } from '@/components/empty-state';
+import { useFormat } from '@/components/format';
+import { type Occurrence, occurrenceKey, openOfKind } from '@/domain/series/occurrences';
+import { useHousehold, usePlan } from '@/store/hooks';
+
+import { NEW, openEditor } from '../shared/navigation';
+import { OccurrenceRow } from '../shared/occurrence-row';
+import { useSettle } from '../shared/use-settle';
+
+const SHOWN = 5;
+
+export function NextBills() {
+  const bills = openOfKind(useHousehold(), 'bill', { limit: SHOWN });
+  const { afterWindow, nextPayday, today, sum } = usePlan();
+  const format = useFormat();
+  const markPaid = useSettle();
+
+  if (bills.length === 0) {
+    return (
+      <EmptyState glyph={ReceiptText} text="Add your first bill to see what's truly free to spend.">
+        <Button kind="soft" label="Add a bill" onPress={() => openEditor({ kind: 'bill', id: NEW })} />
+      </EmptyState>
+    );
+  }
+
+  const group = (title: string, occurrences: Occurrence[], aside?: string) =>
+    occurrences.length > 0 && (
+      <Section title={title} aside={aside}>
+        <Rows>
+          {occurrences.map((bill) => (
+            <OccurrenceRow
+              key={occurrenceKey(bill)}
+              occurrence={bill}
+              onPress={() => openEditor(bill.series)}
+              onSettle={() => markPaid(bill)}
+            />
+          ))}
+        </Rows>
+      </Section>
+    );
+  const fixedPay = nextPayday !== null && nextPayday > today;
+  const soon = fixedPay
+    ? 'Before payday'
+    : nextPayday === null
+      ? `Next ${afterWindow - today} days`
+      : 'Due now';
+  return (
+    <>
+      {group(
+        soon,
+        bills.filter(({ date }) => date < afterWindow),
+        format.money(sum.lessBillsCents),
+      )}
+      {group(
+        fixedPay ? 'From payday on' : 'Later',
+        bills.filter(({ date }) => date >= afterWindow),
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { useFormat } from '@/components/format';
+import { useSheets } from '@/components/sheet/sheet-host';
+import { Line } from '@/components/stack';
+import { Heading, PhraseText } from '@/components/text';
+import { relativeDay } from '@/domain/calendar/day-format';
+import { phrase } from '@/domain/phrase';
+import { refOf } from '@/domain/series/occurrences';
+import { settle } from '@/store/commands/occurrence';
+import { usePlan, usePreview } from '@/store/hooks';
+
+import { ReceiveSheet } from '../shared/receive-sheet';
+import { useSettle } from '../shared/use-settle';
+
+export function PayArrival() {
+  const [pay, ...more] = usePlan().unconfirmedPay;
+  const format = useFormat();
+  const sheets = useSheets();
+  const markReceived = useSettle();
+  const once = usePreview(pay ? settle(refOf(pay)) : null);
+  if (!pay || !once) return null;
+
+  const due = `${pay.series.name} (${format.short(pay.dueCents)}) ${pay.date < format.today ? 'was' : 'is'} due ${relativeDay(pay.date, format.today)}`;
+  const others = more.length > 0 ? `, and ${more.length} more since` : '';
+  return (
+    <Card>
+      <Heading>Did your paycheck arrive?</Heading>
+      <PhraseText
+        color="muted"
+        phrase={phrase`${[due + others]}. Once it is in, safe to spend is ${format.money(once.figureCents)}.`}
+      />
+      <Line gap="s" wrap>
+        <Button grow compact label="Yes, it arrived" onPress={() => markReceived(pay)} />
+        <Button
+          grow
+          compact
+          kind="secondary"
+          label="Another amount"
+          onPress={() => sheets.show(<ReceiveSheet occurrence={pay} />)}
+        />
+      </Line>
+    </Card>
+  );
+}

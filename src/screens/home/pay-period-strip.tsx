@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radius, space, useColors } from '@/components/theme';
+import { nextOpen, previousDate } from '@/domain/series/occurrences';
+import { repeatLength } from '@/domain/series/rule';
+import { useHousehold, usePlan } from '@/store/hooks';
+
+const MOST_DAYS = 36;
+
+/** The pay period, a dash a day, with a dot under each day that has money going out. */
+export function PayPeriodStrip() {
+  const { series, settings } = useHousehold();
+  const { today, afterWindow, days } = usePlan();
+  const colors = useColors();
+
+  const main = series.find(({ id }) => id === settings.mainIncomeId);
+  const pay = main && nextOpen(main, settings.holidays, today);
+  const repeat = pay?.series.rule.repeat;
+  const lastPayday = repeat
+    ? (previousDate(pay, settings.holidays) ?? pay.date - repeatLength(repeat))
+    : today;
+  const start = Math.min(today, Math.max(lastPayday, afterWindow - MOST_DAYS));
+
+  return (
+    <View aria-hidden style={styles.strip}>
+      {Array.from({ length: Math.min(afterWindow - start, MOST_DAYS) }, (_, index) => {
+        const day = start + index;
+        const dash =
+          day < today ? colors.onFigureAccent : day === today ? colors.onFigure : colors.figureTrack;
+        const hasOutflow = days[day - today]?.flows.some(({ cents }) => cents < 0);
+        return (
+          <View key={day} style={styles.day}>
+            <View style={[styles.dash, { backgroundColor: dash }]} />
+            {hasOutflow && <View style={[styles.dot, { backgroundColor: colors.onFigureWarning }]} />}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', gap: 3, height: 15, marginTop: space.m },
+  day: { flex: 1, alignItems: 'center', gap: space.xs },
+  dash: { alignSelf: 'stretch', height: 6, borderRadius: radius.round },
+  dot: { width: 5, height: 5, borderRadius: radius.round },
+});

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Plus from 'lucide-react-native/icons/plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/icon';
+import { useSheets } from '@/components/sheet/sheet-host';
+import { Text } from '@/components/text';
+import { radius, space, useColors } from '@/components/theme';
+import { Touchable } from '@/components/touchable';
+
+import { CheckInSheet } from '../check-in/check-in-sheet';
+import { NEW, openEditor } from '../shared/navigation';
+import { WhatIfSheet } from '../what-if/what-if-sheet';
+
+export function QuickActions() {
+  const colors = useColors();
+  const sheets = useSheets();
+  const actions = [
+    { label: 'Add bill', glyph: Plus, onPress: () => openEditor({ kind: 'bill', id: NEW }) },
+    { label: 'Scan bill', glyph: ScanLine, onPress: () => router.push('/scan') },
+    { label: 'What-if', glyph: FlaskConical, onPress: () => sheets.show(<WhatIfSheet />) },
+    { label: 'Update balance', glyph: Wallet, onPress: () => sheets.show(<CheckInSheet />) },
+  ];
+  return (
+    <View style={styles.actions}>
+      {actions.map(({ label, glyph, onPress }) => (
+        <Touchable key={label} onPress={onPress} style={styles.action}>
+          <View style={[styles.tile, { backgroundColor: colors.softAccent }]}>
+            <Icon glyph={glyph} color="accent" size={24} />
+          </View>
+          <Text variant="caption" center>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.m, marginHorizontal: -space.s },
+  action: { flexGrow: 1, minWidth: 66, alignItems: 'center', gap: 6 },
+  tile: { padding: 14, borderRadius: radius.l - 2 },
+});

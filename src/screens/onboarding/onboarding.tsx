@@ -1,0 +1,139 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { AmountField } from '@/components/form/amount-field';
+import { useForm } from '@/components/form/use-form';
+import { useFormat } from '@/components/format';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { Column, Line } from '@/components/stack';
+import { Heading, Text } from '@/components/text';
+import { radius, space, useColors } from '@/components/theme';
+import { deviceRegion } from '@/device/region';
+import { fromIso } from '@/domain/calendar/day';
+import { readAmount, readDay } from '@/domain/input';
+import { ruleDates } from '@/domain/series/rule';
+import { onboard } from '@/store/commands/setup';
+import { useSession } from '@/store/session';
+
+import { DISCLAIMER } from '../shared/disclaimer';
+import { SaveFailure } from '../shared/save-failure';
+import { BIWEEKLY, ScheduleFields } from '../shared/schedule-fields';
+
+const STEPS = [
+  {
+    title: 'What is in your account now?',
+    text: 'Three questions, then you see what is safe to spend until payday. No account, no bank link, and nothing leaves this device.',
+  },
+  { title: 'When do you get paid?', text: 'Your figure counts down to this day.' },
+  {
+    title: 'Keep a safety buffer?',
+    text: 'This much is never counted as safe to spend. You can change it any time.',
+  },
+] as const;
+
+function Progress({ step }: { step: number }) {
+  const colors = useColors();
+  return (
+    <Column gap="s" style={{ paddingTop: space.l }}>
+      <Line gap="xs">
+        {STEPS.map(({ title }, index) => (
+          <View
+            key={title}
+            style={{
+              flex: 1,
+              height: 5,
+              borderRadius: radius.round,
+              backgroundColor: colors[index <= step ? 'accent' : 'well'],
+            }}
+          />
+        ))}
+      </Line>
+      <Text variant="label" color="muted">
+        Step {step + 1} of {STEPS.length}
+      </Text>
+    </Column>
+  );
+}
+
+export function Onboarding() {
+  const { store, startSample } = useSession();
+  const { style, today } = useFormat();
+  const [step, setStep] = useState<0 | 1 | 2>(0);
+
+  const balance = useForm({
+    initial: { amount: '' },
+    parse: ({ amount }, need) => need('amount', readAmount(amount, style, 'signed')),
+    onSubmit: () => setStep(1),
+  });
+  const pay = useForm({
+    initial: { amount: '', date: '', pattern: BIWEEKLY },
+    parse: ({ amount, date, pattern }, need) => ({
+      name: 'Pay',
+      amountCents: need('amount', readAmount(amount, style)),
+      rule: { first: need('date', readDay(date, today, 'notPast')), ...pattern },
+    }),
+    onSubmit: () => setStep(2),
+  });
+  const buffer = useForm({
+    initial: { amount: '' },
+    parse: ({ amount }, need) => need('amount', readAmount(amount, style, 'zeroOrMore')),
+    onSubmit(bufferCents) {
+      // An earlier answer can go stale, as when midnight passes the chosen payday.
+      if (balance.parsed === null) return setStep(0);
+      if (pay.parsed === null) return setStep(1);
+      const { currency } = deviceRegion();
+      return store.run(onboard({ currency, balanceCents: balance.parsed, pay: pay.parsed, bufferCents }));
+    },
+  });
+
+  const { submit, failure } = ([balance, pay, buffer] as const)[step];
+  const first = fromIso(pay.values.date);
+  const footer = (
+    <>
+      <SaveFailure failure={failure} />
+      <Line>
+        {step > 0 && (
+          <Button grow kind="secondary" label="Back" onPress={() => setStep(step === 2 ? 1 : 0)} />
+        )}
+        <Button grow label={step === 2 ? 'Show my figure' : 'Continue'} onPress={submit} />
+      </Line>
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <Progress step={step} />
+      <Column gap="s">
+        <Heading level={1}>{STEPS[step].title}</Heading>
+        <Text color="muted">{STEPS[step].text}</Text>
+      </Column>
+      {step === 0 && (
+        <>
+          <AmountField signed label="Current balance" {...balance.field('amount')} onSubmitEditing={submit} />
+          <Notice tone="info" text={DISCLAIMER} />
+          <Button
+            kind="plain"
+            label="Look around with sample data"
+            onPress={() => void startSample(deviceRegion().currency)}
+          />
+        </>
+      )}
+      {step === 1 && (
+        <>
+          <AmountField label="Usual take-home pay" {...pay.field('amount')} />
+          <ScheduleFields
+            kind="income"
+            date={pay.field('date')}
+            pattern={pay.field('pattern')}
+            nextDates={first === null ? [] : ruleDates({ first, ...pay.values.pattern }, null, { limit: 3 })}
+          />
+        </>
+      )}
+      {step === 2 && (
+        <AmountField autoFocus label="Safety buffer" {...buffer.field('amount')} onSubmitEditing={submit} />
+      )}
+    </Screen>
+  );
+}

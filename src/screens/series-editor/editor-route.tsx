@@ -1,0 +1,26 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import type { Series } from '@/domain/records';
+import { useHousehold } from '@/store/hooks';
+
+import { SeriesEditor } from './series-editor';
+import { goBack, NEW } from '../shared/navigation';
+
+function EditorRoute({ kind }: { kind: Series['kind'] }) {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { series } = useHousehold();
+  // As it was when the editor opened, so that the form outlives a delete and can tell what was changed.
+  const [original] = useState(() => series.find((it) => it.id === id && it.kind === kind));
+  if (original || id === NEW) return <SeriesEditor kind={kind} original={original} />;
+  return (
+    <Screen title="Not found" onBack={goBack}>
+      <Notice tone="info" text={`This ${kind} has been settled or deleted.`} />
+    </Screen>
+  );
+}
+
+export const BillEditorRoute = () => <EditorRoute kind="bill" />;
+export const IncomeEditorRoute = () => <EditorRoute kind="income" />;

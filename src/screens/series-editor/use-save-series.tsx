@@ -1,0 +1,70 @@
+import { useFormat } from '@/components/format';
+import { QuestionSheet } from '@/components/sheet/question-sheet';
+import { useSheets } from '@/components/sheet/sheet-host';
+import { replaceableOverdue } from '@/domain/series/edit';
+import { ruleDates } from '@/domain/series/rule';
+import { addSeries, editSeries, type NewSeries, type SeriesEdit } from '@/store/commands/series';
+import type { Command } from '@/store/draft';
+import { useHousehold } from '@/store/hooks';
+
+/** Saves a command and closes the editor. */
+type Commit = (command: Command<unknown>, text: string) => void;
+
+/** Saving, with the two questions that it may have to ask first. */
+export function useSaveSeries(commit: Commit) {
+  const { series, settings } = useHousehold();
+  const format = useFormat();
+  const sheets = useSheets();
+  const { holidays } = settings;
+  const { today } = format;
+
+  function add(input: NewSeries) {
+    const main = input.kind === 'income' && !series.some(({ id }) => id === settings.mainIncomeId);
+    const finish = (pastIsSettled: boolean) =>
+      commit(addSeries({ main, ...input, pastIsSettled }), `${input.name} added.`);
+    const [first, ...more] = ruleDates(input.rule, holidays, { through: today - 1 });
+    if (first === undefined) return finish(false);
+
+    const settled = input.kind === 'bill' ? 'paid' : 'received';
+    const since = more.length > 0 ? `, and ${more.length} more since` : '';
+    sheets.show(
+      <QuestionSheet
+        title={`Already ${settled}?`}
+        text={`${input.name} was due on ${format.day(first)}${since}.`}
+        answers={[
+          { label: `Yes, ${more.length > 0 ? 'all ' : ''}${settled}`, onPress: () => finish(true) },
+          {
+            label: input.kind === 'bill' ? 'No, still owed' : 'No, still expected',
+            onPress: () => finish(false),
+          },
+        ]}
+      />,
+    );
+  }
+
+  function edit(id: string, change: SeriesEdit) {
+    const finish = (replaces?: number) =>
+      commit(
+        editSeries(id, { ...change, schedule: change.schedule && { ...change.schedule, replaces } }),
+        'Changes saved.',
+      );
+    const bill = series.find((it) => it.id === id && it.kind === 'bill');
+    const nextDate = change.schedule?.nextDate;
+    if (!bill || nextDate === undefined) return finish();
+    const overdue = replaceableOverdue(bill, nextDate, { today, holidays });
+    if (!overdue) return finish();
+
+    sheets.show(
+      <QuestionSheet
+        title="Replace the overdue one?"
+        text={`${bill.name} is still unpaid from ${format.day(overdue.date)}. Is ${format.day(nextDate)} the new date for that payment?`}
+        answers={[
+          { label: 'Yes, replace it', onPress: () => finish(overdue.place) },
+          { label: 'No, both are owed', onPress: () => finish() },
+        ]}
+      />,
+    );
+  }
+
+  return { add, edit };
+}

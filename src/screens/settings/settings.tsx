@@ -1,0 +1,23 @@
+import { Card, Section } from '@/components/card';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+
+import { DataSection } from './data-section';
+import { PlanSection } from './plan-section';
+import { DISCLAIMER } from '../shared/disclaimer';
+
+export function Settings() {
+  return (
+    <Screen title="Settings">
+      <PlanSection />
+      <DataSection />
+      <Section title="Disclaimer">
+        <Card>
+          <Text variant="small" color="muted">
+            {DISCLAIMER}
+          </Text>
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

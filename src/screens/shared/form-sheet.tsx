@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/button';
+import type { Form } from '@/components/form/use-form';
+import { Sheet } from '@/components/sheet/sheet';
+
+import { SaveFailure } from './save-failure';
+
+interface Props {
+  title: string;
+  form: Pick<Form<object>, 'dirty' | 'failure' | 'submit'>;
+  submitLabel?: string;
+  /** Stays in view above the button. */
+  summary?: ReactNode;
+  children: ReactNode;
+}
+
+export function FormSheet({ title, form, submitLabel = 'Save', summary, children }: Props) {
+  const footer = (
+    <>
+      {summary}
+      <SaveFailure failure={form.failure} />
+      <Button label={submitLabel} onPress={form.submit} />
+    </>
+  );
+  return (
+    <Sheet title={title} dirty={form.dirty} footer={footer}>
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,13 @@
+import { router } from 'expo-router';
+
+import type { Series } from '@/domain/records';
+
+/** A screen opened by its address has nothing behind it. */
+export function goBack() {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export const openEditor = ({ kind, id }: Pick<Series, 'kind' | 'id'>) => router.push(`/${kind}/${id}`);
+
+export const NEW = 'new';

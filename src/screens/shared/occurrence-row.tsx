@@ -1,0 +1,56 @@
+import Check from 'lucide-react-native/icons/check';
+
+import { Amount } from '@/components/amount';
+import { IconButton } from '@/components/button';
+import { DateBadge } from '@/components/date-badge';
+import { useFormat } from '@/components/format';
+import { Row } from '@/components/row';
+import { civil, type Day } from '@/domain/calendar/day';
+import { capitalize, countOf, relativeDay } from '@/domain/calendar/day-format';
+import { describeRepeat } from '@/domain/series/describe';
+import type { Occurrence } from '@/domain/series/occurrences';
+
+const SOON_DAYS = 7;
+
+function timing({ series, date }: Occurrence, today: Day): string {
+  if (date < today) return `${countOf(today - date, 'day')} ${series.kind === 'bill' ? 'overdue' : 'late'}`;
+  if (date - today <= SOON_DAYS) return capitalize(relativeDay(date, today));
+  const repeat = describeRepeat(series.rule.repeat);
+  return date - today > 180 ? `${civil(date).year} · ${repeat}` : repeat;
+}
+
+interface Props {
+  occurrence: Occurrence;
+  onPress: () => void;
+  onSettle: () => void;
+}
+
+export function OccurrenceRow({ occurrence, onPress, onSettle }: Props) {
+  const format = useFormat();
+  const { series, date, dueCents, totalCents } = occurrence;
+  const late = date < format.today;
+  const details = [
+    timing(occurrence, format.today),
+    series.autopay && 'Autopay',
+    dueCents < totalCents && `${format.short(totalCents - dueCents)} paid`,
+  ];
+  return (
+    <Row
+      leading={<DateBadge day={date} late={late} />}
+      title={series.name}
+      detail={details.filter(Boolean).join(' · ')}
+      detailColor={late ? 'negative' : 'muted'}
+      value={<Amount cents={dueCents} />}
+      onPress={onPress}
+      action={
+        <IconButton
+          ring
+          glyph={Check}
+          color="accent"
+          label={`Mark ${series.kind === 'bill' ? 'paid' : 'received'}: ${series.name}, ${format.day(date)}`}
+          onPress={onSettle}
+        />
+      }
+    />
+  );
+}

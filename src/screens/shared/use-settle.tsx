@@ -1,0 +1,32 @@
+import { useFormat } from '@/components/format';
+import { useSheets } from '@/components/sheet/sheet-host';
+import { mayBeInBalance } from '@/domain/plan/check-in';
+import { type Occurrence, refOf } from '@/domain/series/occurrences';
+import { settle } from '@/store/commands/occurrence';
+import { useHousehold } from '@/store/hooks';
+
+import { InBalanceQuestion } from './in-balance-question';
+import { isSecondTap } from './tap-guard';
+import { useActions } from './use-actions';
+
+export const settledText = ({ series }: Occurrence) =>
+  `${series.name} marked ${series.kind === 'bill' ? 'paid' : 'received'}.`;
+
+/** Marks an item paid or received in one tap, or asks first when the typed balance may include it. */
+export function useSettle(): (occurrence: Occurrence) => void {
+  const household = useHousehold();
+  const format = useFormat();
+  const sheets = useSheets();
+  const { record, report } = useActions();
+
+  return (occurrence) => {
+    if (isSecondTap()) return;
+    const mark = (inBalance: boolean) =>
+      report(record(settle(refOf(occurrence), { inBalance }), settledText(occurrence)));
+    if (!mayBeInBalance(household, occurrence)) return mark(false);
+
+    const { series, dueCents } = occurrence;
+    const what = `${series.name} (${format.short(dueCents)})`;
+    sheets.show(<InBalanceQuestion what={what} isOutflow={series.kind === 'bill'} onAnswer={mark} />);
+  };
+}

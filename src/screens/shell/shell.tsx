@@ -1,0 +1,54 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { FormatContext } from '@/components/format';
+import { SheetHost } from '@/components/sheet/sheet-host';
+import { useColors } from '@/components/theme';
+import { ToastProvider } from '@/components/toast';
+import { cacheForOffline } from '@/device/offline-cache';
+import { deviceRegion } from '@/device/region';
+import { sweepSharedFiles } from '@/device/share-file';
+import { deviceStorage } from '@/device/storage/device-storage';
+import { makeFormat } from '@/domain/format';
+import { PlannerStore } from '@/store/planner-store';
+import { SessionProvider, useSession } from '@/store/session';
+
+import { Gate, HomeAfterOnboarding } from './gate';
+
+function Providers({ children }: { children: ReactNode }) {
+  const { state, today, isSample } = useSession();
+  const chosen = state.status === 'ready' ? state.household.settings.currency : undefined;
+  const format = useMemo(() => {
+    const { locale, currency } = deviceRegion();
+    return makeFormat(locale, chosen ?? currency, today);
+  }, [chosen, today]);
+  return (
+    <FormatContext value={format}>
+      {/* Sheets and toasts belong to one household, and go with it. */}
+      <ToastProvider key={`${state.status} ${isSample}`}>
+        <SheetHost>{children}</SheetHost>
+      </ToastProvider>
+    </FormatContext>
+  );
+}
+
+export function Shell() {
+  const [store] = useState(() => new PlannerStore(deviceStorage()));
+  useEffect(() => {
+    cacheForOffline();
+    sweepSharedFiles();
+    return () => void store.close();
+  }, [store]);
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: useColors().background }}>
+      <StatusBar style="auto" />
+      <SessionProvider store={store}>
+        <HomeAfterOnboarding />
+        <Providers>
+          <Gate />
+        </Providers>
+      </SessionProvider>
+    </GestureHandlerRootView>
+  );
+}

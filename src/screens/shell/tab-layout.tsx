@@ -1,0 +1,67 @@
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import House from 'lucide-react-native/icons/house';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Settings from 'lucide-react-native/icons/settings';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { column, space, useColors } from '@/components/theme';
+import { Touchable } from '@/components/touchable';
+
+const TABS = [
+  { name: 'index', title: 'Home', glyph: House },
+  { name: 'bills', title: 'Bills', glyph: ReceiptText },
+  { name: 'forecast', title: 'Forecast', glyph: ChartLine },
+  { name: 'settings', title: 'Settings', glyph: Settings },
+];
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const colors = useColors();
+  return (
+    <View
+      style={[
+        styles.bar,
+        { backgroundColor: colors.card, borderColor: colors.line, paddingBottom: insets.bottom },
+      ]}
+    >
+      <View role="tablist" style={[column, styles.tabs]}>
+        {TABS.map(({ name, title, glyph }) => {
+          const selected = state.routes[state.index]?.name === name;
+          const color = selected ? 'accent' : 'muted';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={selected}
+              style={styles.tab}
+              onPress={() => navigation.navigate(name)}
+            >
+              <Icon glyph={glyph} color={color} size={23} />
+              <Text variant="caption" color={color} maxFontSizeMultiplier={1.4}>
+                {title}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export function TabLayout() {
+  return (
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ name, title }) => (
+        <Tabs.Screen key={name} name={name} options={{ title }} />
+      ))}
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1 },
+  tabs: { flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.s },
+});

@@ -1,0 +1,42 @@
+// Builds the web app into dist/, unless nothing that goes into it has changed.
+import { copyFileSync, rmSync } from 'node:fs';
+
+import { expo, resolve } from './expo.mjs';
+import { unlessFresh } from './stamp.mjs';
+
+const INPUTS = [
+  'src',
+  'public',
+  'assets',
+  'index.ts',
+  'app.json',
+  'babel.config.js',
+  'package-lock.json',
+  'tools/build-web.mjs',
+];
+
+await unlessFresh('dist/.built', INPUTS, async () => {
+  console.error('Building the web app…');
+  rmSync('dist', { recursive: true, force: true });
+  expo('export', '--platform', 'web', '--output-dir', 'dist');
+
+  for (const subset of ['latin', 'latin-ext']) {
+    const font = resolve(`@fontsource-variable/inter/files/inter-${subset}-wght-normal.woff2`);
+    copyFileSync(font, `dist/inter-${subset}.woff2`);
+  }
+
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    globDirectory: 'dist',
+    globPatterns: ['**/*'],
+    // The default leaves out assets/node_modules, where Expo puts the libraries' files.
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 16 * 2 ** 20,
+    swDest: 'dist/sw.js',
+    navigateFallback: 'index.html',
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+});
