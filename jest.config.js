@@ -1,0 +1,34 @@
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+/** These ship as ES modules only. */
+const ESM = 'country-to-currency|d3-|internmap|uuid|tinybase|@gorhom|lucide-react-native';
+
+const shared = {
+  roots: ['<rootDir>/src', '<rootDir>/tests', '<rootDir>/tools'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(.pnpm|', `(${ESM}|`)),
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
+};
+
+const babel = transform['\\.[jt]sx?$'];
+
+/** Screens (`.test.tsx`) run as each phone would bundle them. */
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  transform: { '\\.mjs$': babel },
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/phone.js'],
+});
+
+module.exports = {
+  // A cold Babel cache is filled inside the first screen test.
+  testTimeout: 180_000,
+  projects: [
+    { ...shared, displayName: 'logic', testMatch: ['**/*.test.ts'], transform: { '\\.m?[jt]sx?$': babel } },
+    phone('ios'),
+    phone('android'),
+  ],
+};

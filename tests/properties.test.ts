@@ -1,0 +1,95 @@
+import fc from 'fast-check';
+
+import { sqliteStorage } from '@/device/storage/sqlite-storage';
+import { makePlan } from '@/domain/plan/plan';
+import { openOfKind, refOf } from '@/domain/series/occurrences';
+import { settle } from '@/store/commands/occurrence';
+import { revert } from '@/store/commands/revert';
+import { undoEntry } from '@/store/commands/undo';
+import { preview } from '@/store/draft';
+
+import { commandFor, households, moves, play } from './support/arbitraries';
+import { live } from './support/household';
+import { scratchPath } from './support/scratch';
+import { show } from '../tools/replay/show';
+import { sqliteFile } from '../tools/sqlite-file';
+
+const pasts = fc.array(moves, { maxLength: 8 });
+
+/** All that a user can see: the plan, what is owed for a year, and history. */
+async function seen({ household, today, store }) {
+  const open = (kind) =>
+    openOfKind(household, kind, { through: today + 366 }).map((it) => [it.series.name, it.date, it.dueCents]);
+  const history = await store.read((stored) => stored.entries({}));
+  return {
+    plan: show(household, today),
+    typed: household.account.typed,
+    open: [open('bill'), open('income')],
+    history,
+  };
+}
+
+async function after(start, past, storage?) {
+  const home = await live(start, storage);
+  await play(home, past);
+  return home;
+}
+
+test('with one income, paying a bill inside the window leaves the figure unchanged', () =>
+  fc.assert(
+    fc.asyncProperty(households({ plain: true }), pasts, fc.nat(), async (start, past, pick) => {
+      const home = await after(start, past);
+      const { safeCents, afterWindow } = home.plan();
+      const due = openOfKind(home.household, 'bill', { through: afterWindow - 1 });
+      fc.pre(due.length > 0);
+      await home.run(settle(refOf(due[pick % due.length])));
+      expect(home.plan().safeCents).toBe(safeCents);
+    }),
+  ));
+
+test('a command and its undo change nothing', () =>
+  fc.assert(
+    fc.asyncProperty(households(), pasts, moves, fc.boolean(), async (start, past, move, fromHistory) => {
+      const home = await after(start, past);
+      const before = await seen(home);
+      const { result, draft } = await home.store.run(commandFor(move, home));
+      await home.run(fromHistory && result?.seq ? undoEntry(result.seq) : revert(draft));
+      expect(await seen(home)).toEqual(before);
+    }),
+    { numRuns: 400 },
+  ));
+
+test('a restart changes nothing', () => {
+  let run = 0;
+  return fc.assert(
+    fc.asyncProperty(households(), pasts, async (start, past) => {
+      const home = await after(start, past, sqliteStorage(sqliteFile(scratchPath(`${run++}.db`))));
+      const before = [home.household, await seen(home)];
+      await home.step({ do: 'restart' });
+      expect([home.household, await seen(home)]).toEqual(before);
+      await home.store.close();
+    }),
+    { numRuns: 40 },
+  );
+});
+
+test('a preview equals the saved result', () =>
+  fc.assert(
+    fc.asyncProperty(households(), pasts, moves, async (start, past, move) => {
+      const home = await after(start, past);
+      const command = commandFor(move, home);
+      const previewed = show(preview(home.household, home.store.clock(), command), home.today);
+      await home.run(command);
+      expect(show(home.household, home.today)).toEqual(previewed);
+    }),
+  ));
+
+test('the lines of the sum add up to safe to spend', () =>
+  fc.assert(
+    fc.asyncProperty(households(), pasts, async (start, past) => {
+      const home = await after(start, past);
+      const { sum, safeCents } = makePlan(home.household, home.today);
+      const lines = Object.entries(sum).map(([name, cents]) => (name.startsWith('less') ? -cents : cents));
+      expect(lines.reduce((a, b) => a + b)).toBe(safeCents);
+    }),
+  ));

@@ -1,0 +1,28 @@
+// Stand-ins for the native side, for screen tests.
+
+jest.mock('react-native-get-random-values', () => ({}));
+
+/** A real SQLite. Its file outlives a restart of the app, but not a test. */
+jest.mock('expo-sqlite', () => {
+  const { sqliteFile } = require('../../tools/sqlite-file');
+  const { scratchPath } = require('./scratch');
+  return {
+    openDatabaseAsync: (name) => sqliteFile(scratchPath(name)).open(),
+    deleteDatabaseAsync: (name) => sqliteFile(scratchPath(name)).remove(),
+  };
+});
+
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-US', languageCode: 'en', regionCode: 'US', currencyCode: 'USD' }],
+}));
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+// The router's test library swaps in Reanimated's old mock, which the sheet cannot run on. The browser
+// tests drive the real sheet and the real swipe.
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => require('react-native').View);
