@@ -21,7 +21,7 @@ const zones = Object.entries(LAYERS).map(([layer, allowed]) => ({
 const TESTS = ['**/*.test.{ts,tsx}', 'tests/**'];
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'ios', 'android', '.expo', 'test-results'] },
+  { ignores: ['dist', 'ios', 'android', '.expo', 'test-results', 'tools/bench/.cache'] },
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },

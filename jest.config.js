@@ -1,3 +1,6 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
 const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 /** These ship as ES modules only. */
@@ -12,6 +15,10 @@ const shared = {
 
 const babel = transform['\\.[jt]sx?$'];
 
+const nativeStandIns = readdirSync(join(__dirname, 'tests/support/native')).map(
+  (name) => `<rootDir>/tests/support/native/${name}`,
+);
+
 /** Screens (`.test.tsx`) run as each phone would bundle them. */
 const phone = (platform) => ({
   ...shared,
@@ -20,7 +27,7 @@ const phone = (platform) => ({
   testMatch: ['**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver.js',
   transform: { '\\.mjs$': babel },
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/phone.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', ...nativeStandIns],
 });
 
 module.exports = {

@@ -14,6 +14,7 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#F5F6F3" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0E1512" media="(prefers-color-scheme: dark)" />
+    <base href="/" />
     <title>Safe Spending</title>
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />

@@ -13,6 +13,7 @@ const INPUTS = [
   'babel.config.js',
   'package-lock.json',
   'tools/build-web.mjs',
+  'tools/copy-recognizer.mjs',
 ];
 
 await unlessFresh('dist/.built', INPUTS, async () => {
@@ -24,6 +25,9 @@ await unlessFresh('dist/.built', INPUTS, async () => {
     const font = resolve(`@fontsource-variable/inter/files/inter-${subset}-wght-normal.woff2`);
     copyFileSync(font, `dist/inter-${subset}.woff2`);
   }
+
+  const { copyRecognizer } = await import('./copy-recognizer.mjs');
+  await copyRecognizer('dist');
 
   const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({

@@ -96,6 +96,10 @@ export const settingsSchema = z.object({
   holdBack: z.boolean(),
   notificationsOn: z.boolean(),
   reminderTime: z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/)),
+  /** Amounts may appear on the Lock Screen and in notifications. */
+  showAmounts: z.boolean(),
+  appLock: z.boolean(),
+  lastBackupOn: z.nullable(day),
   disclaimerSeenAt: instant,
 });
 

@@ -1,11 +1,14 @@
+import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useCallback, useState } from 'react';
 
-import { Button } from '@/components/button';
+import { Button, IconButton } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ListScreen } from '@/components/screen';
 import { Segmented } from '@/components/segmented';
+import { Line } from '@/components/stack';
 import { SwipeToDelete } from '@/components/swipe-to-delete';
 import type { Entry } from '@/domain/records';
 import { byDate, nextOpen, type Occurrence } from '@/domain/series/occurrences';
@@ -62,7 +65,17 @@ export function Bills() {
   return (
     <ListScreen
       title="Bills"
-      action={<Button compact kind="soft" glyph={Plus} label="Add bill" onPress={add} />}
+      action={
+        <Line gap="xs">
+          <IconButton
+            label="Import from a file"
+            glyph={FileUp}
+            color="accent"
+            onPress={() => router.push('/import')}
+          />
+          <Button compact kind="soft" glyph={Plus} label="Add bill" onPress={add} />
+        </Line>
+      }
       items={items}
       keyOf={(item) => ('seq' in item ? String(item.seq) : item.series.id)}
       renderRow={(item) => ('seq' in item ? <EntryRow entry={item} /> : <UnpaidBill bill={item} />)}

@@ -6,6 +6,7 @@ import { NextBills } from './next-bills';
 import { PayArrival } from './pay-arrival';
 import { QuickActions } from './quick-actions';
 import { StagedWhatIfs } from './staged-what-ifs';
+import { BackupNudge } from '../backup/backup-nudge';
 import { WarningNotice } from '../shared/warning-notice';
 
 export function Home() {
@@ -17,6 +18,7 @@ export function Home() {
       <QuickActions />
       <StagedWhatIfs />
       <NextBills />
+      <BackupNudge />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 
 import { Button } from '@/components/button';
@@ -23,6 +24,7 @@ export function NextBills() {
     return (
       <EmptyState glyph={ReceiptText} text="Add your first bill to see what's truly free to spend.">
         <Button kind="soft" label="Add a bill" onPress={() => openEditor({ kind: 'bill', id: NEW })} />
+        <Button kind="plain" label="Import from a file" onPress={() => router.push('/import')} />
       </EmptyState>
     );
   }

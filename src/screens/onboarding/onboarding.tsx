@@ -17,6 +17,7 @@ import { ruleDates } from '@/domain/series/rule';
 import { onboard } from '@/store/commands/setup';
 import { useSession } from '@/store/session';
 
+import { RestoreButton } from '../backup/restore-button';
 import { DISCLAIMER } from '../shared/disclaimer';
 import { SaveFailure } from '../shared/save-failure';
 import { BIWEEKLY, ScheduleFields } from '../shared/schedule-fields';
@@ -118,6 +119,7 @@ export function Onboarding() {
             label="Look around with sample data"
             onPress={() => void startSample(deviceRegion().currency)}
           />
+          <RestoreButton />
         </>
       )}
       {step === 1 && (

@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/button';
 import { AmountField } from '@/components/form/amount-field';
 import { ChoiceField } from '@/components/form/choice-field';
 import { MoreOptions } from '@/components/form/more-options';
 import { TextField } from '@/components/form/text-field';
-import { useForm } from '@/components/form/use-form';
+import { type Form, useForm } from '@/components/form/use-form';
 import { useFormat } from '@/components/format';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
@@ -19,7 +19,7 @@ import { deleteSeries } from '@/store/commands/series';
 import type { Command } from '@/store/draft';
 import { useHousehold } from '@/store/hooks';
 
-import { blankValues, editBetween, readValues, valuesOf } from './editor-values';
+import { blankValues, editBetween, type EditorValues, readValues, valuesOf } from './editor-values';
 import { useLeaveGuard } from './use-leave-guard';
 import { useSaveSeries } from './use-save-series';
 import { goBack } from '../shared/navigation';
@@ -32,26 +32,37 @@ const LEAD_DAYS = Array.from({ length: MAX_LEAD_DAYS + 1 }, (_, days) => ({
   label: String(days),
 }));
 
+/** Values that came from somewhere else, such as a scan, for the user to check. */
+export interface Proposal {
+  values: Partial<Pick<EditorValues, 'name' | 'amount' | 'date'>>;
+  source: Series['source'];
+  /** Drawn above the fields. `commit` saves a command in place of the form, and closes the editor. */
+  header(form: Form<EditorValues>, commit: (command: Command<unknown>, text: string) => void): ReactNode;
+  /** Draws one field with whatever marks it or goes with it. */
+  decorate(name: 'name' | 'amount' | 'date', field: ReactNode, form: Form<EditorValues>): ReactNode;
+}
+
 interface Props {
+  proposal?: Proposal;
   kind: Series['kind'];
   /** Absent for a new bill or income. */
   original?: Series;
 }
 
-export function SeriesEditor({ kind, original }: Props) {
+export function SeriesEditor({ kind, original, proposal }: Props) {
   const format = useFormat();
   const { holidays } = useHousehold().settings;
   const { save } = useActions();
   const context = { today: format.today, holidays };
   const [initial] = useState(() =>
-    original ? valuesOf(original, context, format) : blankValues(kind, format),
+    original ? valuesOf(original, context, format) : { ...blankValues(kind, format), ...proposal?.values },
   );
 
   const form = useForm({
     initial,
     parse: (values, need) => readValues(kind, values, need, format),
   });
-  const leave = useLeaveGuard(form.dirty);
+  const leave = useLeaveGuard(form.dirty || Object.values(proposal?.values ?? {}).some(Boolean));
   const commit = (command: Command<unknown>, text: string) =>
     void form.attempt(() => save(command, text).then(leave));
   const { add, edit } = useSaveSeries(commit);
@@ -59,7 +70,7 @@ export function SeriesEditor({ kind, original }: Props) {
   function submit() {
     const read = form.check();
     if (read && original) edit(original.id, editBetween(initial, form.values, read));
-    else if (read) add(read);
+    else if (read) add({ ...read, source: proposal?.source });
   }
 
   function nextDates() {
@@ -73,6 +84,8 @@ export function SeriesEditor({ kind, original }: Props) {
     );
   }
 
+  const decorate = (name: 'name' | 'amount' | 'date', field: ReactNode) =>
+    proposal?.decorate(name, field, form) ?? field;
   const isBill = kind === 'bill';
   const overdue = original && isBill ? keptOverdue(original, context) : [];
   const footer = (
@@ -94,20 +107,25 @@ export function SeriesEditor({ kind, original }: Props) {
 
   return (
     <Screen title={`${original ? 'Edit' : 'Add'} ${kind}`} onBack={goBack} footer={footer}>
+      {proposal?.header(form, commit)}
       {overdue[0] && (
         <Notice
           tone="info"
           text={`${overdue.length} overdue since ${format.day(overdue[0].date)}. Changes here apply from today on.`}
         />
       )}
-      <TextField
-        label={isBill ? 'Biller' : 'Name'}
-        placeholder={isBill ? 'Rent, phone, electric…' : 'Pay'}
-        autoFocus={!original}
-        {...form.field('name')}
-      />
-      <AmountField label="Amount" {...form.field('amount')} />
+      {decorate(
+        'name',
+        <TextField
+          label={isBill ? 'Biller' : 'Name'}
+          placeholder={isBill ? 'Rent, phone, electric…' : 'Pay'}
+          autoFocus={!original && !proposal}
+          {...form.field('name')}
+        />,
+      )}
+      {decorate('amount', <AmountField label="Amount" {...form.field('amount')} />)}
       <ScheduleFields
+        decorateDate={(field) => decorate('date', field)}
         kind={kind}
         date={form.field('date')}
         pattern={form.field('pattern')}

@@ -4,7 +4,8 @@ import { Row } from '@/components/row';
 import { QuestionSheet } from '@/components/sheet/question-sheet';
 import { useSheets } from '@/components/sheet/sheet-host';
 import { useToast } from '@/components/toast';
-import { shareFile, sweepSharedFiles } from '@/device/share-file';
+import { shareFile } from '@/device/share-file';
+import { wipeDevice } from '@/device/wipe';
 import { toIso } from '@/domain/calendar/day';
 import { exportCsv } from '@/domain/export-csv';
 import { useHousehold } from '@/store/hooks';
@@ -33,8 +34,8 @@ export function DataSection() {
 
   async function eraseAll() {
     if (isSample) return endSample();
-    sweepSharedFiles();
     await store.erase();
+    await wipeDevice();
   }
 
   const confirmErase = () =>

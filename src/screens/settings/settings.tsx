@@ -4,12 +4,16 @@ import { Text } from '@/components/text';
 
 import { DataSection } from './data-section';
 import { PlanSection } from './plan-section';
+import { BackupSection } from '../backup/backup-section';
+import { RemindersSection } from '../reminders/reminders-section';
 import { DISCLAIMER } from '../shared/disclaimer';
 
 export function Settings() {
   return (
     <Screen title="Settings">
       <PlanSection />
+      <RemindersSection />
+      <BackupSection />
       <DataSection />
       <Section title="Disclaimer">
         <Card>

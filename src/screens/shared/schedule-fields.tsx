@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { ChoiceField } from '@/components/form/choice-field';
 import { DateField } from '@/components/form/date-field';
 import type { ValueProps } from '@/components/form/field';
@@ -31,16 +33,17 @@ interface Props {
   pattern: Omit<ValueProps<Pattern>, 'label'>;
   /** The first dates that these choices give. */
   nextDates: Day[];
+  decorateDate?: (field: ReactNode) => ReactNode;
 }
 
-export function ScheduleFields({ kind, date, pattern, nextDates }: Props) {
+export function ScheduleFields({ kind, date, pattern, nextDates, decorateDate = (field) => field }: Props) {
   const format = useFormat();
   const options = PATTERNS[kind].map((value) => ({ value, label: describeRepeat(value.repeat) }));
   const current = describeRepeat(pattern.value.repeat);
   if (!options.some(({ label }) => label === current)) options.push({ value: pattern.value, label: current });
   return (
     <>
-      <DateField label={kind === 'bill' ? 'Due date' : 'Next payday'} {...date} />
+      {decorateDate(<DateField label={kind === 'bill' ? 'Due date' : 'Next payday'} {...date} />)}
       <ChoiceField
         label="Repeats"
         options={options}

@@ -15,6 +15,8 @@ import { PlannerStore } from '@/store/planner-store';
 import { SessionProvider, useSession } from '@/store/session';
 
 import { Gate, HomeAfterOnboarding } from './gate';
+import { PhoneSync } from '../reminders/phone-sync';
+import { ScanSweep } from '../scan/scan-sweep';
 
 function Providers({ children }: { children: ReactNode }) {
   const { state, today, isSample } = useSession();
@@ -25,6 +27,8 @@ function Providers({ children }: { children: ReactNode }) {
   }, [chosen, today]);
   return (
     <FormatContext value={format}>
+      <PhoneSync />
+      <ScanSweep />
       {/* Sheets and toasts belong to one household, and go with it. */}
       <ToastProvider key={`${state.status} ${isSample}`}>
         <SheetHost>{children}</SheetHost>

@@ -4,8 +4,8 @@ jest.mock('react-native-get-random-values', () => ({}));
 
 /** A real SQLite. Its file outlives a restart of the app, but not a test. */
 jest.mock('expo-sqlite', () => {
-  const { sqliteFile } = require('../../tools/sqlite-file');
-  const { scratchPath } = require('./scratch');
+  const { sqliteFile } = require('../../../tools/sqlite-file');
+  const { scratchPath } = require('../scratch');
   return {
     openDatabaseAsync: (name) => sqliteFile(scratchPath(name)).open(),
     deleteDatabaseAsync: (name) => sqliteFile(scratchPath(name)).remove(),

@@ -1,0 +1,3 @@
+export function RestoreButton() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useIsLocked(): boolean {
+  return false;
+}

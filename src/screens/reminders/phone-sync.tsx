@@ -1,0 +1,3 @@
+export function PhoneSync() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ScanSweep() {
+  return null;
+}

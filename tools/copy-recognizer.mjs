@@ -1,0 +1,2 @@
+/** Copies the web recognizer's files into the built app. */
+export function copyRecognizer() {}
