@@ -1,0 +1,12 @@
+import type { Page } from '@/domain/bill-reading/page';
+
+export interface ReadOptions {
+  /** From 0 to 1. A phone's recognizer reports none. */
+  onProgress?: (done: number) => void;
+  signal?: AbortSignal;
+}
+
+/** Finds the lines of text in a picture, with their boxes. It rejects when the recognizer fails. */
+export interface BillTextReader {
+  read(uri: string, options?: ReadOptions): Promise<Page>;
+}
