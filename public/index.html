@@ -45,6 +45,11 @@
         background: #f5f6f3;
         -webkit-tap-highlight-color: transparent;
       }
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          animation: none !important;
+        }
+      }
       #root {
         display: flex;
       }

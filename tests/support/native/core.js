@@ -22,7 +22,5 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-// The router's test library swaps in Reanimated's old mock, which the sheet cannot run on. The browser
-// tests drive the real sheet and the real swipe.
+// The router's test library swaps in Reanimated's old mock, which the sheet cannot run on.
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => require('react-native').View);
