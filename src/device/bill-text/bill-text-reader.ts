@@ -1,5 +1,7 @@
 import type { Page } from '@/domain/bill-reading/page';
 
+import type { Picture } from '../picture/picture';
+
 export interface ReadOptions {
   /** From 0 to 1. A phone's recognizer reports none. */
   onProgress?: (done: number) => void;
@@ -8,5 +10,5 @@ export interface ReadOptions {
 
 /** Finds the lines of text in a picture, with their boxes. It rejects when the recognizer fails. */
 export interface BillTextReader {
-  read(uri: string, options?: ReadOptions): Promise<Page>;
+  read(picture: Picture, options?: ReadOptions): Promise<Page>;
 }

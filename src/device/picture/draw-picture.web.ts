@@ -1,0 +1,35 @@
+import { cropInPixels, type Framing, shrunkTo, turnedSize, WHOLE } from '@/domain/crop';
+
+import { type Picture, READING_PIXELS, WORKING_PIXELS } from './picture';
+import { holdPicture } from './picture-files.web';
+
+/** expo-image-manipulator's web side resizes pixel by pixel in JavaScript, and never frees its blobs. */
+async function draw(picture: Picture, framing: Framing, pixels: number, type: string): Promise<Picture> {
+  const image = new Image();
+  image.src = picture.uri;
+  await image.decode();
+
+  const area = cropInPixels(picture, framing);
+  const size = shrunkTo(area, pixels);
+  const turned = turnedSize(picture, framing.quarterTurns);
+  const canvas = Object.assign(document.createElement('canvas'), size);
+  const pen = canvas.getContext('2d');
+  if (!pen) throw new Error('There is no room for the picture.');
+  // A transparent background would otherwise turn as black as the text.
+  pen.fillStyle = 'white';
+  pen.fillRect(0, 0, size.width, size.height);
+  pen.imageSmoothingQuality = 'high';
+  pen.scale(size.width / area.width, size.height / area.height);
+  pen.translate(turned.width / 2 - area.originX, turned.height / 2 - area.originY);
+  pen.rotate((framing.quarterTurns * Math.PI) / 2);
+  pen.drawImage(image, -picture.width / 2, -picture.height / 2, picture.width, picture.height);
+
+  const blob = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, type, 0.95));
+  if (!blob) throw new Error('There is no room for the picture.');
+  return { uri: holdPicture(blob), ...size };
+}
+
+export const uprightCopy = (picture: Picture) => draw(picture, WHOLE, WORKING_PIXELS, 'image/jpeg');
+
+export const framedCopy = (picture: Picture, framing: Framing) =>
+  draw(picture, framing, READING_PIXELS, 'image/png');
