@@ -1,5 +1,1 @@
-import { Redirect } from 'expo-router';
-
-export default function Scan() {
-  return <Redirect href="/bill/new" />;
-}
+export { Scan as default } from '@/screens/scan/scan';

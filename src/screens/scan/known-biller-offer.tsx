@@ -1,0 +1,66 @@
+import { Button } from '@/components/button';
+import type { Form } from '@/components/form/use-form';
+import { useFormat } from '@/components/format';
+import { Notice } from '@/components/notice';
+import { readAmount, readDay, readName } from '@/domain/input';
+import { knownOccurrences } from '@/domain/known-biller';
+import { refOf } from '@/domain/series/occurrences';
+import { changeOccurrence } from '@/store/commands/occurrence';
+import type { Command } from '@/store/draft';
+import { useHousehold } from '@/store/hooks';
+
+import type { EditorValues } from '../series-editor/editor-values';
+
+interface Props {
+  form: Form<EditorValues>;
+  commit: (command: Command<unknown>, text: string) => void;
+}
+
+/** Follows the fields as they are corrected. A field left empty keeps what the known bill has. */
+export function KnownBillerOffer({ form, commit }: Props) {
+  const household = useHousehold();
+  const format = useFormat();
+  const { values } = form;
+  const name = readName(values.name);
+  if ('error' in name) return null;
+
+  const amount = readAmount(values.amount, format.style);
+  const day = readDay(values.date, format.today);
+  const mistyped = ('error' in amount && values.amount !== '') || ('error' in day && values.date !== '');
+  const due = 'value' in day ? day.value : undefined;
+
+  return knownOccurrences(household, { name: name.value, due }, format.today).map((known) => {
+    const { series, totalCents, dueCents, date } = known;
+    const change = { date: due ?? date, totalCents: 'value' in amount ? amount.value : totalCents };
+    const same = change.date === date && change.totalCents === totalCents;
+    const paid = totalCents > dueCents ? `, of which ${format.money(totalCents - dueCents)} is paid` : '';
+    const effect = same
+      ? 'Nothing needs to change.'
+      : `Updating makes that one payment ${format.money(change.totalCents)} on ${format.day(change.date)}.`;
+    return (
+      <Notice
+        key={series.id}
+        tone="good"
+        text={[
+          'You already have ',
+          { strong: series.name },
+          `: ${format.money(totalCents)} on ${format.day(date)}${paid}.`,
+        ]}
+        detail={`${effect} Save adds a second bill.`}
+      >
+        <Button
+          compact
+          label={`${same ? 'Keep' : 'Update'} ${series.name}`}
+          onPress={() =>
+            mistyped
+              ? form.check()
+              : commit(
+                  changeOccurrence(refOf(known), change),
+                  `${series.name} ${same ? 'kept as it was' : 'updated'}.`,
+                )
+          }
+        />
+      </Notice>
+    );
+  });
+}
