@@ -60,3 +60,7 @@ export function readDay(text: string, today: Day, when: 'any' | 'notPast' = 'any
     return { error: `That is over ${YEARS_AHEAD} years away. Check the year.` };
   return { value };
 }
+
+/** A question with no safe default starts unanswered. */
+export const readAnswer = <Value>(value: Value | null): Reading<Value> =>
+  value === null ? { error: 'Choose one.' } : { value };

@@ -1,7 +1,7 @@
 import type { Storage } from '@/device/storage/storage';
 import { type Day, localInstant, toIso } from '@/domain/calendar/day';
 import type { Household, Series } from '@/domain/records';
-import { byDate, openOccurrences, refOf } from '@/domain/series/occurrences';
+import { byDate, keyOf, openOccurrences, refOf } from '@/domain/series/occurrences';
 import { checkIn, spend } from '@/store/commands/balance';
 import { settle, skip } from '@/store/commands/occurrence';
 import { addSeries, deleteSeries, editSeries } from '@/store/commands/series';
@@ -75,18 +75,15 @@ export class Replay {
       }
       case 'pay':
       case 'receive': {
-        const ref = this.open(step.name, step.due, step.do === 'pay' ? 'bill' : 'income');
+        const ref = await this.target(step.name, step.due, step.do === 'pay' ? 'bill' : 'income');
         return store.run(
           settle(ref, { amountCents: step.amount, inBalance: step.inBalance, restOwed: step.restOwed }),
         );
       }
       case 'skip':
-        return store.run(skip(this.open(step.name, step.due)));
+        return store.run(skip(await this.target(step.name, step.due)));
       case 'undo': {
-        const entries = await store.read((history) => history.entries({}));
-        const last = entries.find(
-          ({ name, occurrence }) => name === step.name && occurrence?.date === step.due,
-        );
+        const last = await this.lastEntry(step.name, step.due);
         return store.run(undoEntry(found(last, `settled "${step.name}" due ${toIso(step.due)}`).seq));
       }
       case 'setBalance': {
@@ -147,6 +144,24 @@ export class Replay {
       .filter((it) => it.name === name && (kind ?? it.kind) === it.kind)
       .flatMap((it) => openOccurrences(it, settings.holidays, { from: due, through: due, limit: 1 }))
       .sort(byDate);
-    return refOf(found(earliest, `open "${name}"${due === undefined ? '' : ` due ${toIso(due)}`}`));
+    return earliest && refOf(earliest);
+  }
+
+  /** The last thing done to an occurrence, also when an edit has changed its date since. */
+  private async lastEntry(name: string, due: Day) {
+    const open = this.open(name, due);
+    const entries = await this.store.read((history) => history.entries({}));
+    return entries.find(
+      (it) =>
+        it.occurrence &&
+        ((it.name === name && it.occurrence.date === due) || (open && keyOf(it.occurrence) === keyOf(open))),
+    );
+  }
+
+  /** One that is settled already is still a target: the command does nothing, as on a second tap. */
+  private async target(name: string, due: Day | undefined, kind?: Series['kind']) {
+    const open = this.open(name, due, kind);
+    if (due === undefined) return found(open, `open "${name}"`);
+    return found(open ?? (await this.lastEntry(name, due))?.occurrence, `open "${name}" due ${toIso(due)}`);
   }
 }

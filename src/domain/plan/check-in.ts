@@ -4,7 +4,7 @@ import type { Entry, Household } from '../records';
 import { type Occurrence, openOfKind } from '../series/occurrences';
 
 /** Pay often lands this many days before its date. */
-const EARLY_PAY_DAYS = 5;
+export const EARLY_PAY_DAYS = 5;
 /** A payment can take this many days to leave the bank. */
 export const PENDING_DAYS = 3;
 /** A typed balance older than this asks for a check-in. */
@@ -12,10 +12,14 @@ const FRESH_DAYS = 3;
 
 export const isBalanceFresh = ({ account }: Household, today: Day) => today - account.typed.day <= FRESH_DAYS;
 
-/** Whether the last typed balance could already include this, so that the user has to be asked. */
-export function mayBeInBalance({ account }: Household, { series, date }: Occurrence): boolean {
-  return account.typed.day >= date - (series.kind === 'income' ? EARLY_PAY_DAYS : 0);
+/** Whether a balance typed on that day could include this. */
+export function mayBeInBalanceOn(typedOn: Day, { series, date }: Occurrence): boolean {
+  return typedOn >= date - (series.kind === 'income' ? EARLY_PAY_DAYS : 0);
 }
+
+/** Whether the last typed balance could already include this, so that the user has to be asked. */
+export const mayBeInBalance = ({ account }: Household, occurrence: Occurrence) =>
+  mayBeInBalanceOn(account.typed.day, occurrence);
 
 export interface CheckInItem {
   occurrence: Occurrence;

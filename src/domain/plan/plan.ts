@@ -5,7 +5,7 @@ import { type Flow, largestOutflow, lowestDay, type PlanDay, walkDays } from './
 import { type SaveUp, saveUps } from './save-up';
 import { nextOpen, type Occurrence } from '../series/occurrences';
 
-const LOOK_AHEAD_AFTER_PAYDAY = 35;
+export const LOOK_AHEAD_AFTER_PAYDAY = 35;
 export const WINDOW_WITHOUT_PAYDAY = 14;
 const LOOK_AHEAD_WITHOUT_PAYDAY = 28;
 

@@ -1,7 +1,7 @@
 import type { Day } from '../calendar/day';
 import type { Cents } from '../money/money-format';
 import type { Household } from '../records';
-import { nextOpen, type Occurrence, previousDate } from '../series/occurrences';
+import { byDate, nextOpen, type Occurrence, previousDate } from '../series/occurrences';
 
 export interface SaveUp {
   occurrence: Occurrence;
@@ -21,4 +21,19 @@ export function saveUps({ series, settings }: Household, afterWindow: Day): Save
     found.push({ occurrence, heldCents });
   }
   return found;
+}
+
+/** Shares what the figure really holds back among the bills, the soonest first. */
+export function saveUpProgress(
+  saving: readonly SaveUp[],
+  totalCents: Cents,
+): (SaveUp & { savedCents: Cents })[] {
+  let left = totalCents;
+  return [...saving]
+    .sort((a, b) => byDate(a.occurrence, b.occurrence))
+    .map((it) => {
+      const savedCents = Math.min(it.heldCents, left);
+      left -= savedCents;
+      return { ...it, savedCents };
+    });
 }

@@ -2,6 +2,7 @@ import { countOf } from '../calendar/day-format';
 import type { Format } from '../format';
 import type { Cents } from '../money/money-format';
 import { type Phrase, phrase } from '../phrase';
+import { lowestDay } from './flows';
 import type { LookAhead, Plan, Warning } from './plan';
 
 export function countdownText({ nextPayday, today, afterWindow }: Plan): string {
@@ -53,4 +54,13 @@ export function lookAheadPhrase(lookAhead: LookAhead, plan: Plan, format: Format
     ? [`${outflow.name} on ${date[0]} needs the rest`]
     : [`the rest is needed by ${date[0]}`];
   return phrase`Only ${format.short(freeCents)} is free: ${cause}.`;
+}
+
+/** The room left in an overdraft on the forecast's lowest day, so that bills still to come are counted. */
+export function overdraftText({ forecast, today }: Plan, limitCents: Cents, format: Format): string {
+  const low = lowestDay(forecast);
+  const left = low.sureCents + limitCents;
+  const room =
+    left < 0 ? `${format.short(-left)} over your limit` : `${format.short(left)} left before your limit`;
+  return low.date === today ? room : `${room} on ${format.day(low.date)}`;
 }

@@ -95,6 +95,10 @@ export function changeSchedule(before: Series, edit: ScheduleEdit, context: Edit
     monthsOff: repeat && monthsOff?.length ? monthsOff : undefined,
   };
   const count = repeat && remaining !== null ? remaining : undefined;
+  const marked = markedAhead(series, context);
+  const putOff = marked.filter((open) => series.kind === 'bill' && shown && isPutOffPast(open, shown));
+  const following = marked.filter((open) => !putOff.includes(open));
+  const freshCount = count === undefined ? undefined : Math.max(1, count - putOff.length);
 
   if (edit.nextDate !== undefined && edit.nextDate !== shown?.date) {
     const replaced = keptOverdue(series, context).filter(
@@ -106,13 +110,16 @@ export function changeSchedule(before: Series, edit: ScheduleEdit, context: Edit
       first: edit.nextDate,
       repeat: edit.repeat === undefined ? withoutDate(repeat, edit.nextDate) : repeat,
       until: repeat ? changed.until : undefined,
-      count: count === undefined ? undefined : count + (edit.remaining === undefined ? stoodInFor.length : 0),
+      count:
+        freshCount === undefined
+          ? undefined
+          : freshCount + (edit.remaining === undefined ? stoodInFor.length : 0),
     };
     const cleared = withMarks(
       series,
       replaced.map(({ place }) => closedMark(place)),
     );
-    const ahead = [...stoodInFor, ...markedAhead(series, context)];
+    const ahead = [...stoodInFor, ...following];
     return restart(cleared, restarted, ahead, context);
   }
 
@@ -123,14 +130,23 @@ export function changeSchedule(before: Series, edit: ScheduleEdit, context: Edit
       ...changed,
       first,
       repeat: moved ? repeat : withSeriesDate(repeat, rule, first),
-      count,
+      count: freshCount,
     };
-    return restart(series, restarted, markedAhead(series, context), context);
+    return restart(series, restarted, following, context);
   }
 
   const endless = skipPast({ ...series, rule: changed }, series, context);
   return count === undefined ? endless : endAfter(endless, count, context);
 }
+
+/** An earlier occurrence that was moved past this one. It is owed on top of whatever the rule says. */
+function isPutOffPast({ series, place }: Occurrence, next: Occurrence): boolean {
+  if (place >= next.place) return false;
+  // One that `restart` carried over has an early place too, but stands for a date of the rule.
+  return slotAt(series, place) !== null || !isCarried(markAt(series, place));
+}
+
+const isCarried = (mark: Mark | undefined) => (mark?.paidCents ?? mark?.ownTotal) !== undefined;
 
 /** A series that was kept on its 31st follows a newly typed date instead. "The last day" stays. */
 function withoutDate(repeat: Repeat | null, first: Day): Repeat | null {
@@ -179,8 +195,7 @@ function restart(series: Series, rule: Rule, ahead: Occurrence[], { holidays }: 
   let slot = slotFrom(rule, 0);
   for (const open of ahead) {
     const mark = markAt(open.series, open.place);
-    const carried = mark && (mark.paidCents ?? mark.ownTotal) !== undefined;
-    if (!carried) marks.push(closedMark(open.place));
+    if (!mark || !isCarried(mark)) marks.push(closedMark(open.place));
     else if (!slot) marks.push(pinnedMark(open));
     else marks.push({ ...mark, date: shiftedDay(rule, slot, holidays) }, closedMark(firstPlace + slot.index));
     slot &&= slotFrom(rule, slot.index + 1);

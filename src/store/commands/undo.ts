@@ -6,6 +6,7 @@ import { keyOf, openAt } from '@/domain/series/occurrences';
 import { type Command, type Draft, Refusal } from '../draft';
 import type { History } from '../history';
 import type { Lookup } from '../planner-store';
+import { stage } from './what-if';
 
 export interface Undone {
   /** A balance was typed after it, and stays as typed. */
@@ -14,6 +15,10 @@ export interface Undone {
 
 const countsAfter = (typed: Account['typed'], entry: Entry) =>
   entry.seq > typed.seq || typed.pendingSeqs.includes(entry.seq);
+
+/** Of typed balances only the newest can be undone, and not onboarding's, which has the first number. */
+export const canUndo = ({ kind, seq }: Entry, { typed }: Account) =>
+  kind !== 'balance' || (seq === typed.seq && seq > 1);
 
 async function stored(history: History, seq: number): Promise<Entry | undefined> {
   return (await history.entries({ afterSeq: seq - 1, beforeSeq: seq + 1 }))[0];
@@ -36,7 +41,8 @@ export const undoEntry = (seq: number): Lookup<Undone> => ({
   },
 });
 
-async function cancellation(entry: Entry, history: History): Promise<Command> {
+/** The command says whether there was an occurrence to reopen. */
+async function cancellation(entry: Entry, history: History): Promise<Command<boolean>> {
   const was = entry.occurrence;
   const lines = was ? await history.entries({ occurrenceKey: keyOf(was) }) : [];
   const [finished] = was ? await history.finished(was.seriesId) : [];
@@ -44,11 +50,12 @@ async function cancellation(entry: Entry, history: History): Promise<Command> {
     draft.removedEntries.push(entry);
     const series = was && (draft.findSeries(was.seriesId) ?? finished);
     // A deleted bill has nothing to reopen.
-    if (!series) return;
+    if (!series) return false;
     if (series === finished) draft.takeFinished(series);
     const gone = new Set(draft.removedEntries.map(({ seq }) => seq));
     const others = lines.filter(({ seq }) => !gone.has(seq));
     draft.putSeries(reopened(draft, series, lines[0]?.occurrence ?? was, others));
+    return true;
   };
 }
 
@@ -67,7 +74,8 @@ function reopened(
 
 /**
  * Goes back to the balance typed before, plus every movement since. Items that were settled as
- * "already in" the undone figure are reopened, or they would count nowhere.
+ * "already in" the undone figure are reopened, or they would count nowhere. One with no occurrence
+ * to reopen comes back as a past what-if, which asks what became of it.
  */
 async function undoTypedBalance(entry: Entry, history: History): Promise<Command<Undone>> {
   const [latest, previous] = await history.entries({ kind: 'balance', limit: 2 });
@@ -77,10 +85,10 @@ async function undoTypedBalance(entry: Entry, history: History): Promise<Command
   const typed = { seq: previous.seq, day: previous.day, pendingSeqs: previous.pendingSeqs ?? [] };
   const since = await history.entries({ afterSeq: Math.min(typed.seq, ...typed.pendingSeqs) - 1 });
   const movements = since.filter((line) => line.kind !== 'balance' && countsAfter(typed, line));
-  const cancellations: Command[] = [];
+  const cancellations: [Entry, Command<boolean>][] = [];
   for (const line of movements) {
     const wasInFigure = line.seq > entry.seq && line.changeCents === 0 && line.kind !== 'skipped';
-    if (wasInFigure && line.occurrence) cancellations.push(await cancellation(line, history));
+    if (wasInFigure) cancellations.push([line, await cancellation(line, history)]);
   }
   return (draft) => {
     draft.removedEntries.push(entry);
@@ -88,7 +96,16 @@ async function undoTypedBalance(entry: Entry, history: History): Promise<Command
       typed,
       balanceCents: previous.amountCents + sumCents(movements, (line) => line.changeCents),
     });
-    for (const cancel of cancellations) cancel(draft);
+    for (const [{ kind, name, amountCents, occurrence }, cancel] of cancellations) {
+      if (cancel(draft)) continue;
+      stage({
+        kind: kind === 'received' ? 'paycheck' : 'purchase',
+        label: name,
+        amountCents,
+        date: Math.min(occurrence?.date ?? entry.day, draft.today - 1),
+        repeat: null,
+      })(draft);
+    }
     return { balanceKept: false };
   };
 }

@@ -19,20 +19,30 @@ export const unstage =
   (draft) =>
     draft.removeWhatIf(id);
 
+/** Turns a what-if into a bill or an income with nothing settled, and returns its id. */
+export const adopt =
+  (id: string): Command<string | null> =>
+  (draft) => {
+    const whatIf = draft.household.whatIfs.find((it) => it.id === id);
+    if (!whatIf) return null;
+    const { kind, label: name, amountCents, date: first, repeat } = whatIf;
+    draft.removeWhatIf(id);
+    const rule = { first, repeat, shift: 'none' } as const;
+    return addSeries({ kind: kind === 'purchase' ? 'bill' : 'income', name, amountCents, rule })(draft);
+  };
+
 /** Makes a what-if real. A repeating one carries on as a bill or an income. */
 export const realize =
   (id: string, inBalance: boolean): Command<Entry | null> =>
   (draft) => {
     const whatIf = draft.household.whatIfs.find((it) => it.id === id);
-    if (!whatIf) return null;
-    const { kind, label: name, amountCents, date: first, repeat } = whatIf;
+    if (!whatIf || whatIf.repeat) {
+      const seriesId = adopt(id)(draft);
+      return seriesId === null ? null : settle({ seriesId, place: 0 }, { inBalance })(draft);
+    }
+    const { kind, label: name, amountCents } = whatIf;
     const isPurchase = kind === 'purchase';
     draft.removeWhatIf(id);
-    if (!repeat) {
-      const changeCents = inBalance ? 0 : isPurchase ? -amountCents : amountCents;
-      return draft.record({ kind: isPurchase ? 'spent' : 'received', name, amountCents, changeCents });
-    }
-    const rule = { first, repeat, shift: 'none' } as const;
-    const seriesId = addSeries({ kind: isPurchase ? 'bill' : 'income', name, amountCents, rule })(draft);
-    return settle({ seriesId, place: 0 }, { inBalance })(draft);
+    const changeCents = inBalance ? 0 : isPurchase ? -amountCents : amountCents;
+    return draft.record({ kind: isPurchase ? 'spent' : 'received', name, amountCents, changeCents });
   };
