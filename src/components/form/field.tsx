@@ -10,6 +10,8 @@ export interface FieldProps {
   hint?: string;
   /** Shares a line with another field. */
   grow?: boolean;
+  /** For a control that shows its own label. */
+  hideLabel?: boolean;
 }
 
 export interface ValueProps<Value> extends FieldProps {
@@ -24,15 +26,18 @@ export function Field({
   error,
   hint,
   grow,
+  hideLabel,
   fullWidth,
   children,
 }: FieldProps & { fullWidth?: boolean; children: ReactNode }) {
   const below = error ?? hint;
   return (
     <View style={[styles.field, grow && styles.grow, grow && fullWidth && styles.fullWidth]}>
-      <Text variant="label" color="muted" style={styles.inset}>
-        {label}
-      </Text>
+      {!hideLabel && (
+        <Text variant="label" color="muted" style={styles.inset}>
+          {label}
+        </Text>
+      )}
       {children}
       {below !== undefined && (
         <Text

@@ -11,7 +11,8 @@ export interface TextFieldProps extends ValueProps<string>, Omit<TextInputProps,
 }
 
 export function TextField(props: TextFieldProps) {
-  const { label, error, hint, grow, onChange, onBlur, before, after, style, autoFocus, ...rest } = props;
+  const { label, error, hint, grow, hideLabel, onChange, onBlur, before, after, style, autoFocus, ...rest } =
+    props;
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   const Input = use(FrameContext)?.Input ?? TextInput;
@@ -28,7 +29,7 @@ export function TextField(props: TextFieldProps) {
   }, [autoFocus]);
 
   return (
-    <Field label={label} error={error} hint={hint} grow={grow}>
+    <Field label={label} error={error} hint={hint} grow={grow} hideLabel={hideLabel}>
       <InputBox focused={focused} invalid={error !== undefined}>
         {before}
         <Input

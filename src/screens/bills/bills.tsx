@@ -2,29 +2,32 @@ import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useCallback, useState } from 'react';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
 
 import { Button, IconButton } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
+import { SearchField } from '@/components/form/search-field';
 import { ListScreen } from '@/components/screen';
 import { Segmented } from '@/components/segmented';
 import { Line } from '@/components/stack';
 import { SwipeToDelete } from '@/components/swipe-to-delete';
 import type { Entry } from '@/domain/records';
+import { matcherFor } from '@/domain/search';
 import { byDate, nextOpen, type Occurrence } from '@/domain/series/occurrences';
 import { deleteSeries } from '@/store/commands/series';
-import type { History } from '@/store/history';
-import { useHistory, useHousehold } from '@/store/hooks';
+import { useHousehold } from '@/store/hooks';
 
+import { MonthlyCost } from './monthly-cost';
 import { EntryRow } from '../shared/entry-row';
 import { HistoryFailure } from '../shared/history-failure';
 import { NEW, openEditor } from '../shared/navigation';
 import { OccurrenceRow } from '../shared/occurrence-row';
 import { useActions } from '../shared/use-actions';
+import { useEntries } from '../shared/use-entries';
 import { useSettle } from '../shared/use-settle';
 
 const FILTERS = (['Unpaid', 'Paid', 'All'] as const).map((value) => ({ value, label: value }));
-const PAGE = 50;
 
 function UnpaidBill({ bill }: { bill: Occurrence }) {
   const { save, report } = useActions();
@@ -44,22 +47,20 @@ function UnpaidBill({ bill }: { bill: Occurrence }) {
 export function Bills() {
   const { series, settings } = useHousehold();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]['value']>('Unpaid');
-  const [limit, setLimit] = useState(PAGE);
+  const [query, setQuery] = useState('');
+  const search = query.trim();
 
-  const showsPaid = filter !== 'Unpaid';
-  const paid = useHistory(
-    useCallback(
-      async (history: History) => (showsPaid ? history.entries({ kind: 'paid', limit }) : []),
-      [showsPaid, limit],
-    ),
-  );
-  const unpaid = series
-    .flatMap((it) => (it.kind === 'bill' && nextOpen(it, settings.holidays)) || [])
+  const paid = useEntries({ kind: 'paid', search, wanted: filter !== 'Unpaid' });
+  const matches = matcherFor(search);
+  const bills = series.filter(({ kind }) => kind === 'bill');
+  const unpaid = bills
+    .flatMap(
+      (it) =>
+        (filter !== 'Paid' && matches(`${it.name} ${it.note}`) && nextOpen(it, settings.holidays)) || [],
+    )
     .sort(byDate);
-  const items: (Occurrence | Entry)[] = [
-    ...(filter === 'Paid' ? [] : unpaid),
-    ...((showsPaid && paid.data) || []),
-  ];
+  const items: (Occurrence | Entry)[] = [...unpaid, ...(paid.entries ?? [])];
+  const loading = filter !== 'Unpaid' && !paid.entries;
   const add = () => openEditor({ kind: 'bill', id: NEW });
 
   return (
@@ -78,10 +79,16 @@ export function Bills() {
       }
       items={items}
       keyOf={(item) => ('seq' in item ? String(item.seq) : item.series.id)}
-      renderRow={(item) => ('seq' in item ? <EntryRow entry={item} /> : <UnpaidBill bill={item} />)}
-      onEndReached={() => paid.data?.length === limit && setLimit(limit * 2)}
+      renderRow={(item) =>
+        'seq' in item ? <EntryRow entry={item} watch={paid.watch} /> : <UnpaidBill bill={item} />
+      }
+      onEndReached={paid.loadMore}
       empty={
-        filter === 'Paid' ? (
+        loading ? undefined : search ? (
+          <EmptyState glyph={SearchX} text={`Nothing here matches “${search}”.`}>
+            <Button kind="soft" label="Clear search" onPress={() => setQuery('')} />
+          </EmptyState>
+        ) : filter === 'Paid' ? (
           <EmptyState glyph={ReceiptText} text="Bills that you mark paid appear here." />
         ) : (
           <EmptyState
@@ -93,7 +100,11 @@ export function Bills() {
         )
       }
     >
+      <MonthlyCost />
       <Segmented label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+      {(bills.length > 0 || items.length > 0 || query !== '') && (
+        <SearchField label="Search bills" value={query} onChange={setQuery} />
+      )}
       <HistoryFailure error={paid.error} />
     </ListScreen>
   );

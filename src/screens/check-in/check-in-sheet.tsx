@@ -1,63 +1,106 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
-import { Amount } from '@/components/amount';
 import { BeforeAfter } from '@/components/before-after';
-import { Rows, Section } from '@/components/card';
 import { AmountField } from '@/components/form/amount-field';
 import { useForm } from '@/components/form/use-form';
 import { useFormat } from '@/components/format';
 import { useSheets } from '@/components/sheet/sheet-host';
-import { CheckRow } from '@/components/toggles';
 import { relativeDay } from '@/domain/calendar/day-format';
 import { readAmount } from '@/domain/input';
-import { type CheckInItem, checkInItems } from '@/domain/plan/check-in';
-import type { Entry } from '@/domain/records';
-import { occurrenceKey, refOf } from '@/domain/series/occurrences';
+import { checkInItems } from '@/domain/plan/check-in';
+import { type Occurrence, occurrenceKey, refOf } from '@/domain/series/occurrences';
 import { checkIn } from '@/store/commands/balance';
+import { preview } from '@/store/draft';
 import type { History } from '@/store/history';
-import { useHistory, useHousehold, usePlan, usePreview } from '@/store/hooks';
+import { planOf, useHistory, useHousehold, usePlan } from '@/store/hooks';
 import { recentPayments } from '@/store/queries';
+import { useSession } from '@/store/session';
 
+import { isTicked, TickList, type Ticks } from './tick-list';
+import { entryName } from '../shared/entry-row';
 import { FormSheet } from '../shared/form-sheet';
 import { HistoryFailure } from '../shared/history-failure';
 import { useActions } from '../shared/use-actions';
 
-/** The ticks that the user has changed, by item. */
-type Ticks = Record<string, boolean>;
+/** What a typed balance may include, and what it may not show yet. */
+function useLists() {
+  const household = useHousehold();
+  const format = useFormat();
+  const { today } = format;
+  const { data, error } = useHistory(
+    useCallback((history: History) => recentPayments(history, today), [today]),
+  );
 
-export function CheckInSheet() {
+  const lists = useMemo(() => {
+    const items = checkInItems(household, today).map(({ occurrence, tickedAtFirst }) => {
+      const { series, date, dueCents } = occurrence;
+      return {
+        key: occurrenceKey(occurrence),
+        title: series.name,
+        detail: series.autopay ? `Autopay · ${format.day(date)}` : `Due ${relativeDay(date, today)}`,
+        cents: dueCents,
+        isIncome: series.kind === 'income',
+        tickedAtFirst,
+        occurrence,
+      };
+    });
+    const payments = (data ?? []).map((entry) => ({
+      key: String(entry.seq),
+      title: entryName(entry),
+      detail: `Marked ${relativeDay(entry.day, today)}`,
+      cents: entry.amountCents,
+      tickedAtFirst: household.account.typed.pendingSeqs.includes(entry.seq),
+      entry,
+    }));
+    return {
+      // The newest are the likeliest not to have gone through, so they must be in view.
+      due: items
+        .filter((it) => it.occurrence.date <= today)
+        .sort((a, b) => b.occurrence.date - a.occurrence.date),
+      early: items.filter((it) => it.occurrence.date > today),
+      items,
+      payments,
+    };
+  }, [household, format, today, data]);
+  return { ...lists, error };
+}
+
+/** `including` comes ticked. */
+export function CheckInSheet({ including }: { including?: Occurrence }) {
   const household = useHousehold();
   const plan = usePlan();
   const format = useFormat();
+  const { store, today } = useSession();
   const { close } = useSheets();
   const { record } = useActions();
-  const { today } = format;
+  const { items, due, early, payments, error } = useLists();
+  const [ticks, setTicks] = useState<Ticks>(including ? { [occurrenceKey(including)]: true } : {});
 
-  const items = checkInItems(household, today);
-  const recent = useHistory(useCallback((history: History) => recentPayments(history, today), [today]));
-  const payments = recent.data ?? [];
-  const isIncluded = (ticks: Ticks, item: CheckInItem) =>
-    ticks[occurrenceKey(item.occurrence)] ?? item.tickedAtFirst;
-  const isPending = (ticks: Ticks, { seq }: Entry) =>
-    ticks[seq] ?? household.account.typed.pendingSeqs.includes(seq);
-
+  const ticked = useMemo(
+    () => ({
+      included: items.filter((it) => isTicked(ticks, it)).map((it) => refOf(it.occurrence)),
+      pending: payments.filter((it) => isTicked(ticks, it)).map((it) => it.entry),
+    }),
+    [items, payments, ticks],
+  );
   const form = useForm({
-    initial: { amount: '', ticks: {} as Ticks },
-    parse: ({ amount, ticks }, need) =>
-      checkIn({
-        amountCents: need('amount', readAmount(amount, format.style, 'signed')),
-        included: items.filter((item) => isIncluded(ticks, item)).map((item) => refOf(item.occurrence)),
-        pending: payments.filter((payment) => isPending(ticks, payment)),
-      }),
-    onSubmit: (command) => record(command, 'Balance updated.').then(close),
+    initial: { amount: '' },
+    parse: ({ amount }, need) => need('amount', readAmount(amount, format.style, 'signed')),
+    onSubmit: (amountCents) => record(checkIn({ amountCents, ...ticked }), 'Balance updated.').then(close),
   });
-  const { value: ticks, onChange: setTicks } = form.field('ticks');
-  const after = usePreview(form.parsed);
+
+  // Hundreds of items are settled once for each change of the ticks, not for each digit of the amount.
+  const settled = useMemo(
+    () => preview(household, store.clock(), checkIn({ amountCents: 0, included: ticked.included })),
+    [household, store, ticked],
+  );
+  const typed = form.parsed === null ? null : checkIn({ amountCents: form.parsed, pending: ticked.pending });
+  const after = typed && planOf(preview(settled, store.clock(), typed), today);
 
   return (
     <FormSheet
       title="Update balance"
-      form={form}
+      form={{ ...form, dirty: form.dirty || Object.keys(ticks).length > 0 }}
       summary={<BeforeAfter label="Safe to spend" before={plan.figureCents} after={after?.figureCents} />}
     >
       <AmountField
@@ -67,45 +110,10 @@ export function CheckInSheet() {
         {...form.field('amount')}
         onSubmitEditing={form.submit}
       />
-      {items.length > 0 && (
-        <Section title="Already in this balance?">
-          <Rows>
-            {items.map((item) => {
-              const { series, date, dueCents } = item.occurrence;
-              const key = occurrenceKey(item.occurrence);
-              return (
-                <CheckRow
-                  key={key}
-                  title={series.name}
-                  detail={
-                    series.autopay ? `Autopay · ${format.day(date)}` : `Due ${relativeDay(date, today)}`
-                  }
-                  aside={<Amount signed={series.kind === 'income'} cents={dueCents} />}
-                  value={isIncluded(ticks, item)}
-                  onChange={(ticked) => setTicks({ ...ticks, [key]: ticked })}
-                />
-              );
-            })}
-          </Rows>
-        </Section>
-      )}
-      <HistoryFailure error={recent.error} />
-      {payments.length > 0 && (
-        <Section title="Hasn't left my bank yet">
-          <Rows>
-            {payments.map((payment) => (
-              <CheckRow
-                key={payment.seq}
-                title={payment.name || 'Spending'}
-                detail={`Marked ${relativeDay(payment.day, today)}`}
-                aside={<Amount cents={payment.amountCents} />}
-                value={isPending(ticks, payment)}
-                onChange={(ticked) => setTicks({ ...ticks, [payment.seq]: ticked })}
-              />
-            ))}
-          </Rows>
-        </Section>
-      )}
+      <TickList withTickAll title="Already in this balance?" items={due} ticks={ticks} onChange={setTicks} />
+      <TickList title="Came early, and already in it?" items={early} ticks={ticks} onChange={setTicks} />
+      <HistoryFailure error={error} />
+      <TickList title="Hasn't left my bank yet" items={payments} ticks={ticks} onChange={setTicks} />
     </FormSheet>
   );
 }

@@ -6,7 +6,8 @@ const MOST_NAMED = 6;
 function remark({ kind, unconfirmed, occurrence, date }: Flow): string {
   if (kind === 'purchase' || kind === 'planned') return ' (what-if)';
   if (unconfirmed) return ' (not in yet)';
-  return occurrence && occurrence.date < date ? ' (overdue)' : '';
+  if (!occurrence || occurrence.date >= date) return '';
+  return occurrence.series.autopay ? ' (autopay)' : ' (overdue)';
 }
 
 /** A day's events, one to a line. */

@@ -11,7 +11,7 @@ import { Touchable } from '@/components/touchable';
 import { relativeDay } from '@/domain/calendar/day-format';
 import { type Cents, moneyParts } from '@/domain/money/money-format';
 import { isBalanceFresh } from '@/domain/plan/check-in';
-import { countdownText } from '@/domain/plan/wording';
+import { countdownText, overdraftText } from '@/domain/plan/wording';
 import { useHousehold, usePlan } from '@/store/hooks';
 
 import { LookAheadLine } from './look-ahead-line';
@@ -91,6 +91,11 @@ export function FigureCard() {
       </Touchable>
       {caption !== null && (
         <Text color={figureCents < 0 ? 'onFigureNegative' : 'onFigureMuted'}>{caption}</Text>
+      )}
+      {settings.overdraftCents > 0 && (
+        <Text variant="small" color="onFigureMuted">
+          {overdraftText(plan, settings.overdraftCents, format)}
+        </Text>
       )}
       <PayPeriodStrip />
       <LookAheadLine />

@@ -1,3 +1,7 @@
+import { router } from 'expo-router';
+
+import { Rows } from '@/components/card';
+import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { usePlan } from '@/store/hooks';
 
@@ -5,19 +9,32 @@ import { FigureCard } from './figure-card';
 import { NextBills } from './next-bills';
 import { PayArrival } from './pay-arrival';
 import { QuickActions } from './quick-actions';
+import { SavingUp } from './saving-up';
 import { StagedWhatIfs } from './staged-what-ifs';
 import { BackupNudge } from '../backup/backup-nudge';
+import { GotPaidButton } from '../money-moved/got-paid-button';
 import { WarningNotice } from '../shared/warning-notice';
 
 export function Home() {
+  const { warning, nextPayday } = usePlan();
   return (
     <Screen>
       <PayArrival />
       <FigureCard />
-      <WarningNotice warning={usePlan().warning} />
+      <WarningNotice warning={warning} />
       <QuickActions />
+      {nextPayday === null && <GotPaidButton />}
       <StagedWhatIfs />
       <NextBills />
+      <SavingUp />
+      <Rows>
+        <Row
+          trailing
+          title="Activity"
+          detail="Every change to your balance"
+          onPress={() => router.push('/activity')}
+        />
+      </Rows>
       <BackupNudge />
     </Screen>
   );

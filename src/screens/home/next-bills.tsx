@@ -5,9 +5,11 @@ import { Button } from '@/components/button';
 import { Rows, Section } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { useFormat } from '@/components/format';
+import { useSheets } from '@/components/sheet/sheet-host';
 import { type Occurrence, occurrenceKey, openOfKind } from '@/domain/series/occurrences';
 import { useHousehold, usePlan } from '@/store/hooks';
 
+import { OccurrenceSheet } from '../occurrence/occurrence-sheet';
 import { NEW, openEditor } from '../shared/navigation';
 import { OccurrenceRow } from '../shared/occurrence-row';
 import { useSettle } from '../shared/use-settle';
@@ -18,6 +20,7 @@ export function NextBills() {
   const bills = openOfKind(useHousehold(), 'bill', { limit: SHOWN });
   const { afterWindow, nextPayday, today, sum } = usePlan();
   const format = useFormat();
+  const sheets = useSheets();
   const markPaid = useSettle();
 
   if (bills.length === 0) {
@@ -37,7 +40,7 @@ export function NextBills() {
             <OccurrenceRow
               key={occurrenceKey(bill)}
               occurrence={bill}
-              onPress={() => openEditor(bill.series)}
+              onPress={() => sheets.show(<OccurrenceSheet occurrence={bill} />)}
               onSettle={() => markPaid(bill)}
             />
           ))}

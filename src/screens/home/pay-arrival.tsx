@@ -10,7 +10,8 @@ import { refOf } from '@/domain/series/occurrences';
 import { settle } from '@/store/commands/occurrence';
 import { usePlan, usePreview } from '@/store/hooks';
 
-import { ReceiveSheet } from '../shared/receive-sheet';
+import { CheckInSheet } from '../check-in/check-in-sheet';
+import { OccurrenceSheet } from '../occurrence/occurrence-sheet';
 import { useSettle } from '../shared/use-settle';
 
 export function PayArrival() {
@@ -36,10 +37,18 @@ export function PayArrival() {
           grow
           compact
           kind="secondary"
-          label="Another amount"
-          onPress={() => sheets.show(<ReceiveSheet occurrence={pay} />)}
+          label="Other answers"
+          onPress={() => sheets.show(<OccurrenceSheet occurrence={pay} />)}
         />
       </Line>
+      {more.length > 0 && (
+        <Button
+          compact
+          kind="soft"
+          label="Catch up in one check-in"
+          onPress={() => sheets.show(<CheckInSheet />)}
+        />
+      )}
     </Card>
   );
 }

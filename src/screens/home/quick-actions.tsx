@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +13,7 @@ import { radius, space, useColors } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
 
 import { CheckInSheet } from '../check-in/check-in-sheet';
+import { MoneyMovedSheet } from '../money-moved/money-moved-sheet';
 import { NEW, openEditor } from '../shared/navigation';
 import { WhatIfSheet } from '../what-if/what-if-sheet';
 
@@ -19,6 +21,7 @@ export function QuickActions() {
   const colors = useColors();
   const sheets = useSheets();
   const actions = [
+    { label: 'I spent', glyph: ShoppingBag, onPress: () => sheets.show(<MoneyMovedSheet way="out" />) },
     { label: 'Add bill', glyph: Plus, onPress: () => openEditor({ kind: 'bill', id: NEW }) },
     { label: 'Scan bill', glyph: ScanLine, onPress: () => router.push('/scan') },
     { label: 'What-if', glyph: FlaskConical, onPress: () => sheets.show(<WhatIfSheet />) },
@@ -42,6 +45,6 @@ export function QuickActions() {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.m, marginHorizontal: -space.s },
-  action: { flexGrow: 1, minWidth: 66, alignItems: 'center', gap: 6 },
-  tile: { padding: 14, borderRadius: radius.l - 2 },
+  action: { flexGrow: 1, minWidth: 53, alignItems: 'center', gap: 6 },
+  tile: { padding: 12, borderRadius: radius.l - 2 },
 });

@@ -8,7 +8,8 @@ import { useSheets } from '@/components/sheet/sheet-host';
 import { Line } from '@/components/stack';
 import { Heading, Text } from '@/components/text';
 import type { WhatIf } from '@/domain/records';
-import { realize, unstage } from '@/store/commands/what-if';
+import { describeRepeat } from '@/domain/series/describe';
+import { adopt, realize, unstage } from '@/store/commands/what-if';
 import { useHousehold } from '@/store/hooks';
 
 import { InBalanceQuestion } from '../shared/in-balance-question';
@@ -37,6 +38,7 @@ function StaleWhatIf({ whatIf, onRemove }: { whatIf: WhatIf; onRemove: () => voi
       <Text variant="small" color="muted">
         {named} was planned for {format.day(whatIf.date)}.{' '}
         {isPurchase ? 'It still counts.' : 'It no longer counts.'}
+        {whatIf.repeat && ` Yes makes it ${isPurchase ? 'a bill' : 'an income'} that repeats.`}
       </Text>
       <Line gap="s" wrap>
         <Button
@@ -72,7 +74,8 @@ export function StagedWhatIfs() {
             {current.map((whatIf) => {
               const cents = whatIf.kind === 'purchase' ? -whatIf.amountCents : whatIf.amountCents;
               const when = whatIf.date === format.today ? '' : ` · ${format.day(whatIf.date)}`;
-              const label = `${whatIf.label} ${format.signed(cents)}${when}`;
+              const repeats = whatIf.repeat ? ` · ${describeRepeat(whatIf.repeat)}` : '';
+              const label = `${whatIf.label} ${format.signed(cents)}${when}${repeats}`;
               return (
                 <Chip
                   key={whatIf.id}
@@ -84,6 +87,20 @@ export function StagedWhatIfs() {
               );
             })}
           </Line>
+          {current
+            .filter(({ repeat }) => repeat)
+            .map(({ id, kind, label }) => {
+              const noun = kind === 'purchase' ? 'a bill' : 'an income';
+              return (
+                <Button
+                  key={id}
+                  compact
+                  kind="soft"
+                  label={`Make ${label} ${noun}`}
+                  onPress={() => isSecondTap() || report(save(adopt(id), `${label} is now ${noun}.`))}
+                />
+              );
+            })}
         </Section>
       )}
     </>

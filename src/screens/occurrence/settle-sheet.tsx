@@ -5,54 +5,86 @@ import { useForm } from '@/components/form/use-form';
 import { useFormat } from '@/components/format';
 import { useSheets } from '@/components/sheet/sheet-host';
 import { relativeDay } from '@/domain/calendar/day-format';
-import { readAmount } from '@/domain/input';
+import { readAmount, readAnswer } from '@/domain/input';
 import { editableAmount } from '@/domain/money/money-format';
 import { mayBeInBalance } from '@/domain/plan/check-in';
 import { type Occurrence, refOf } from '@/domain/series/occurrences';
 import { settle } from '@/store/commands/occurrence';
 import { useHousehold, usePlan, usePreview } from '@/store/hooks';
 
-import { FormSheet } from './form-sheet';
-import { useActions } from './use-actions';
-import { settledText } from './use-settle';
+import { FormSheet } from '../shared/form-sheet';
+import { useActions } from '../shared/use-actions';
+import { settledText } from '../shared/use-settle';
 
-/** Marks pay received, with the amount that really came. */
-export function ReceiveSheet({ occurrence }: { occurrence: Occurrence }) {
+const WORDS = {
+  bill: { verb: 'paid', no: 'No, take it off now', open: 'Still owed', closed: 'Not owed' },
+  income: { verb: 'received', no: 'No, add it now', open: 'Still to come', closed: 'Not coming' },
+};
+
+/** Marks a bill paid or pay received, with the amount that really moved. */
+export function SettleSheet({ occurrence }: { occurrence: Occurrence }) {
   const household = useHousehold();
   const format = useFormat();
   const plan = usePlan();
   const { close } = useSheets();
   const { record } = useActions();
+  const { series, date, dueCents } = occurrence;
+  const words = WORDS[series.kind];
   const mustAsk = mayBeInBalance(household, occurrence);
 
+  const restOf = (amount: string) => {
+    const reading = readAmount(amount, format.style);
+    return 'value' in reading ? dueCents - reading.value : 0;
+  };
   const form = useForm({
-    initial: { amount: editableAmount(occurrence.dueCents, format.style), inBalance: null as boolean | null },
-    parse: ({ amount, inBalance }, need) =>
-      settle(refOf(occurrence), {
-        amountCents: need('amount', readAmount(amount, format.style)),
-        inBalance: need(
-          'inBalance',
-          mustAsk && inBalance === null ? { error: 'Choose one.' } : { value: !!inBalance },
-        ),
-      }),
-    onSubmit: (command) => record(command, settledText(occurrence)).then(close),
+    initial: {
+      amount: editableAmount(dueCents, format.style),
+      // Money out counts until the user says it is gone, and money in only once they say it is coming.
+      restOwed: series.kind === 'bill',
+      inBalance: null as boolean | null,
+    },
+    parse: ({ amount, restOwed, inBalance }, need) => ({
+      amountCents: need('amount', readAmount(amount, format.style)),
+      restOwed: restOwed && restOf(amount) > 0,
+      inBalance: mustAsk && need('inBalance', readAnswer(inBalance)),
+    }),
+    onSubmit(how) {
+      const text = how.restOwed ? `Part of ${settledText(occurrence)}` : settledText(occurrence);
+      return record(settle(refOf(occurrence), how), text).then(close);
+    },
   });
-  const after = usePreview(form.parsed);
+  const after = usePreview(form.parsed && settle(refOf(occurrence), form.parsed));
+  const restCents = restOf(form.values.amount);
 
   return (
     <FormSheet
-      title={`${occurrence.series.name}, ${format.day(occurrence.date)}`}
+      title={`${series.name}, ${format.day(date)}`}
       form={form}
-      submitLabel="Mark received"
+      submitLabel={`Mark ${words.verb}`}
       summary={<BeforeAfter label="Safe to spend" before={plan.figureCents} after={after?.figureCents} />}
     >
-      <AmountField label="Amount received" {...form.field('amount')} onSubmitEditing={form.submit} />
+      <AmountField
+        selectTextOnFocus
+        label={`Amount ${words.verb}`}
+        {...form.field('amount')}
+        onSubmitEditing={form.submit}
+      />
+      {restCents > 0 && (
+        <ChoiceField
+          label={`The other ${format.short(restCents)} is`}
+          options={[
+            { value: true, label: words.open },
+            { value: false, label: words.closed },
+          ]}
+          {...form.field('restOwed')}
+        />
+      )}
       {mustAsk && (
         <ChoiceField
           label={`Was it in the balance you typed ${relativeDay(household.account.typed.day, format.today)}?`}
           options={[
             { value: true, label: 'Yes, it was included' },
-            { value: false, label: 'No, add it now' },
+            { value: false, label: words.no },
           ]}
           {...form.field('inBalance')}
         />

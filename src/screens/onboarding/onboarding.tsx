@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { AmountField } from '@/components/form/amount-field';
+import { MoreOptions } from '@/components/form/more-options';
 import { useForm } from '@/components/form/use-form';
 import { useFormat } from '@/components/format';
 import { Notice } from '@/components/notice';
@@ -12,12 +13,15 @@ import { Heading, Text } from '@/components/text';
 import { radius, space, useColors } from '@/components/theme';
 import { deviceRegion } from '@/device/region';
 import { fromIso } from '@/domain/calendar/day';
+import type { HolidayRegion } from '@/domain/calendar/working-days';
 import { readAmount, readDay } from '@/domain/input';
+import { WINDOW_WITHOUT_PAYDAY } from '@/domain/plan/plan';
 import { ruleDates } from '@/domain/series/rule';
 import { onboard } from '@/store/commands/setup';
 import { useSession } from '@/store/session';
 
 import { RestoreButton } from '../backup/restore-button';
+import { ShiftFields } from '../schedule/shift-fields';
 import { DISCLAIMER } from '../shared/disclaimer';
 import { SaveFailure } from '../shared/save-failure';
 import { BIWEEKLY, ScheduleFields } from '../shared/schedule-fields';
@@ -62,6 +66,12 @@ export function Onboarding() {
   const { store, startSample } = useSession();
   const { style, today } = useFormat();
   const [step, setStep] = useState<0 | 1 | 2>(0);
+  const [payVaries, setPayVaries] = useState(false);
+
+  function leavePay(varies: boolean) {
+    setPayVaries(varies);
+    setStep(2);
+  }
 
   const balance = useForm({
     initial: { amount: '' },
@@ -69,23 +79,27 @@ export function Onboarding() {
     onSubmit: () => setStep(1),
   });
   const pay = useForm({
-    initial: { amount: '', date: '', pattern: BIWEEKLY },
+    initial: { amount: '', date: '', pattern: BIWEEKLY, holidays: null as HolidayRegion | null },
     parse: ({ amount, date, pattern }, need) => ({
       name: 'Pay',
       amountCents: need('amount', readAmount(amount, style)),
       rule: { first: need('date', readDay(date, today, 'notPast')), ...pattern },
     }),
-    onSubmit: () => setStep(2),
+    onSubmit: () => leavePay(false),
   });
+  const { holidays } = pay.values;
   const buffer = useForm({
     initial: { amount: '' },
     parse: ({ amount }, need) => need('amount', readAmount(amount, style, 'zeroOrMore')),
     onSubmit(bufferCents) {
       // An earlier answer can go stale, as when midnight passes the chosen payday.
       if (balance.parsed === null) return setStep(0);
-      if (pay.parsed === null) return setStep(1);
+      const income = payVaries ? undefined : pay.parsed;
+      if (income === null) return setStep(1);
       const { currency } = deviceRegion();
-      return store.run(onboard({ currency, balanceCents: balance.parsed, pay: pay.parsed, bufferCents }));
+      return store.run(
+        onboard({ currency, balanceCents: balance.parsed, pay: income, bufferCents, holidays }),
+      );
     },
   });
 
@@ -124,17 +138,30 @@ export function Onboarding() {
       )}
       {step === 1 && (
         <>
+          <Button compact kind="soft" label="My pay varies" onPress={() => leavePay(true)} />
           <AmountField label="Usual take-home pay" {...pay.field('amount')} />
           <ScheduleFields
             kind="income"
             date={pay.field('date')}
             pattern={pay.field('pattern')}
-            nextDates={first === null ? [] : ruleDates({ first, ...pay.values.pattern }, null, { limit: 3 })}
+            nextDates={
+              first === null ? [] : ruleDates({ first, ...pay.values.pattern }, holidays, { limit: 3 })
+            }
+            holidays={holidays}
           />
+          <MoreOptions>
+            <ShiftFields pattern={pay.field('pattern')} holidays={pay.field('holidays')} />
+          </MoreOptions>
         </>
       )}
       {step === 2 && (
         <AmountField autoFocus label="Safety buffer" {...buffer.field('amount')} onSubmitEditing={submit} />
+      )}
+      {step === 2 && payVaries && (
+        <Notice
+          tone="info"
+          text={`With no fixed payday, your figure covers the next ${WINDOW_WITHOUT_PAYDAY} days. Tap Got paid whenever money comes in.`}
+        />
       )}
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
@@ -13,8 +13,13 @@ function EditorRoute({ kind }: { kind: Series['kind'] }) {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { series } = useHousehold();
   // As it was when the editor opened, so that the form outlives a delete and can tell what was changed.
-  const [original] = useState(() => series.find((it) => it.id === id && it.kind === kind));
-  if (original || id === NEW) return <SeriesEditor kind={kind} original={original} />;
+  const [original, setOriginal] = useState(() => series.find((it) => it.id === id && it.kind === kind));
+  const follow = useCallback((left: Series | undefined) => (left ? setOriginal(left) : goBack()), []);
+  if (original || id === NEW) {
+    return (
+      <SeriesEditor key={JSON.stringify(original)} kind={kind} original={original} onOutdated={follow} />
+    );
+  }
   return (
     <Screen title="Not found" onBack={goBack}>
       <Notice tone="info" text={`This ${kind} has been settled or deleted.`} />

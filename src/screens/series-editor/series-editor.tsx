@@ -1,36 +1,32 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { Button } from '@/components/button';
+import { Rows } from '@/components/card';
 import { AmountField } from '@/components/form/amount-field';
-import { ChoiceField } from '@/components/form/choice-field';
-import { MoreOptions } from '@/components/form/more-options';
 import { TextField } from '@/components/form/text-field';
 import { type Form, useForm } from '@/components/form/use-form';
 import { useFormat } from '@/components/format';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Line } from '@/components/stack';
-import { readDay } from '@/domain/input';
-import { MAX_LEAD_DAYS, type Series } from '@/domain/records';
-import { changeSchedule, keptOverdue } from '@/domain/series/edit';
-import { openOccurrences } from '@/domain/series/occurrences';
-import { ruleDates } from '@/domain/series/rule';
-import { deleteSeries } from '@/store/commands/series';
+import { SwitchRow } from '@/components/toggles';
+import type { Series } from '@/domain/records';
+import { keptOverdue } from '@/domain/series/edit';
+import { nextOpen } from '@/domain/series/occurrences';
+import { deleteSeries, stopSeries } from '@/store/commands/series';
 import type { Command } from '@/store/draft';
 import { useHousehold } from '@/store/hooks';
 
+import { EditorOptions } from './editor-options';
 import { blankValues, editBetween, type EditorValues, readValues, valuesOf } from './editor-values';
+import { nextDatesOf } from './next-dates';
+import { OpenDates } from './open-dates';
 import { useLeaveGuard } from './use-leave-guard';
 import { useSaveSeries } from './use-save-series';
 import { goBack } from '../shared/navigation';
 import { SaveFailure } from '../shared/save-failure';
-import { ScheduleFields } from '../shared/schedule-fields';
+import { nextDatesText, ScheduleFields } from '../shared/schedule-fields';
 import { useActions } from '../shared/use-actions';
-
-const LEAD_DAYS = Array.from({ length: MAX_LEAD_DAYS + 1 }, (_, days) => ({
-  value: days,
-  label: String(days),
-}));
 
 /** Values that came from somewhere else, such as a scan, for the user to check. */
 export interface Proposal {
@@ -47,25 +43,41 @@ interface Props {
   kind: Series['kind'];
   /** Absent for a new bill or income. */
   original?: Series;
+  /** One occurrence was changed from here, and the form should start again from what is left, if anything. */
+  onOutdated?: (series: Series | undefined) => void;
 }
 
-export function SeriesEditor({ kind, original, proposal }: Props) {
+export function SeriesEditor({ kind, original, proposal, onOutdated }: Props) {
   const format = useFormat();
-  const { holidays } = useHousehold().settings;
+  const household = useHousehold();
   const { save } = useActions();
-  const context = { today: format.today, holidays };
+  const { holidays } = household.settings;
   const [initial] = useState(() =>
-    original ? valuesOf(original, context, format) : { ...blankValues(kind, format), ...proposal?.values },
+    original
+      ? valuesOf(original, household, format)
+      : { ...blankValues(kind, household, format), ...proposal?.values },
   );
 
   const form = useForm({
     initial,
-    parse: (values, need) => readValues(kind, values, need, format),
+    parse: (values, need) => readValues(kind, values, initial, need, format),
   });
   const leave = useLeaveGuard(form.dirty || Object.values(proposal?.values ?? {}).some(Boolean));
-  const commit = (command: Command<unknown>, text: string) =>
+  const [following, setFollowing] = useState(false);
+  function commit(command: Command<unknown>, text: string) {
+    setFollowing(false);
     void form.attempt(() => save(command, text).then(leave));
-  const { add, edit } = useSaveSeries(commit);
+  }
+  const { add, edit } = useSaveSeries(
+    commit,
+    form.values.holidays === initial.holidays ? undefined : form.values.holidays,
+  );
+
+  const live = household.series.find(({ id }) => id === original?.id);
+  useEffect(() => {
+    if (!following || live === original || form.dirty) return;
+    onOutdated?.(live);
+  }, [following, live, original, form.dirty, onOutdated]);
 
   function submit() {
     const read = form.check();
@@ -73,21 +85,12 @@ export function SeriesEditor({ kind, original, proposal }: Props) {
     else if (read) add({ ...read, source: proposal?.source });
   }
 
-  function nextDates() {
-    const { date, pattern } = form.values;
-    const first = readDay(date, format.today);
-    if ('error' in first) return [];
-    if (!original) return ruleDates({ first: first.value, ...pattern }, holidays, { limit: 3 });
-    const changed = changeSchedule(original, { nextDate: first.value, ...pattern }, context);
-    return openOccurrences(changed, holidays, { from: Math.min(first.value, format.today), limit: 3 }).map(
-      (it) => it.date,
-    );
-  }
-
+  const nextDates = nextDatesOf(form.values, initial, live ?? original, format);
   const decorate = (name: 'name' | 'amount' | 'date', field: ReactNode) =>
     proposal?.decorate(name, field, form) ?? field;
   const isBill = kind === 'bill';
-  const overdue = original && isBill ? keptOverdue(original, context) : [];
+  const overdue = live && isBill && !live.autopay ? keptOverdue(live, { today: format.today, holidays }) : [];
+  const canStop = live?.rule.repeat && nextOpen(live, holidays, format.today + 1);
   const footer = (
     <>
       <SaveFailure failure={form.failure} />
@@ -129,18 +132,30 @@ export function SeriesEditor({ kind, original, proposal }: Props) {
         kind={kind}
         date={form.field('date')}
         pattern={form.field('pattern')}
-        nextDates={nextDates()}
+        nextDates={nextDates}
+        holidays={form.values.holidays}
+        offerOnce={!isBill && !form.values.main}
       />
-      <MoreOptions forceOpen={form.field('note').error !== undefined}>
-        {isBill && (
-          <ChoiceField
-            label="Days of notice for the reminder"
-            options={LEAD_DAYS}
-            {...form.field('reminderLeadDays')}
+      {!isBill && (
+        <Rows>
+          <SwitchRow
+            title="Main income"
+            detail="Your figure counts down to its payday"
+            {...form.field('main')}
           />
-        )}
-        <TextField multiline label="Note" {...form.field('note')} />
-      </MoreOptions>
+        </Rows>
+      )}
+      <EditorOptions kind={kind} form={form} nextDatesText={nextDatesText(nextDates, format)} />
+      {live && <OpenDates series={live} onOpen={() => setFollowing(true)} />}
+      {canStop && (
+        <Button
+          kind="secondary"
+          label="Stop future ones"
+          onPress={() =>
+            commit(stopSeries(live.id), `${live.name} stopped. Anything already due still counts.`)
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useFormat } from '@/components/format';
 import { QuestionSheet } from '@/components/sheet/question-sheet';
 import { useSheets } from '@/components/sheet/sheet-host';
+import type { HolidayRegion } from '@/domain/calendar/working-days';
 import { replaceableOverdue } from '@/domain/series/edit';
 import { ruleDates } from '@/domain/series/rule';
 import { addSeries, editSeries, type NewSeries, type SeriesEdit } from '@/store/commands/series';
@@ -10,18 +11,23 @@ import { useHousehold } from '@/store/hooks';
 /** Saves a command and closes the editor. */
 type Commit = (command: Command<unknown>, text: string) => void;
 
-/** Saving, with the two questions that it may have to ask first. */
-export function useSaveSeries(commit: Commit) {
+/** Saving, with the two questions that it may have to ask first. A region that was picked is saved too. */
+export function useSaveSeries(commitAlone: Commit, region?: HolidayRegion | null) {
   const { series, settings } = useHousehold();
   const format = useFormat();
   const sheets = useSheets();
-  const { holidays } = settings;
+  const holidays = region === undefined ? settings.holidays : region;
   const { today } = format;
 
+  const commit: Commit = (command, text) =>
+    commitAlone((draft) => {
+      if (region !== undefined) draft.setSettings({ holidays: region });
+      command(draft);
+    }, text);
+
   function add(input: NewSeries) {
-    const main = input.kind === 'income' && !series.some(({ id }) => id === settings.mainIncomeId);
     const finish = (pastIsSettled: boolean) =>
-      commit(addSeries({ main, ...input, pastIsSettled }), `${input.name} added.`);
+      commit(addSeries({ ...input, pastIsSettled }), `${input.name} added.`);
     const [first, ...more] = ruleDates(input.rule, holidays, { through: today - 1 });
     if (first === undefined) return finish(false);
 

@@ -11,22 +11,37 @@ import { useHousehold, usePlan, usePreview } from '@/store/hooks';
 import { FormSheet } from '../shared/form-sheet';
 import { useActions } from '../shared/use-actions';
 
-export function BufferSheet() {
-  const { bufferCents } = useHousehold().settings;
+const AMOUNTS = {
+  bufferCents: {
+    title: 'Safety buffer',
+    hint: 'This much is never counted as safe to spend.',
+    done: 'Buffer saved.',
+  },
+  overdraftCents: {
+    title: 'Overdraft limit',
+    hint: 'Home shows how much of it is left. It is never counted as safe to spend. Leave it empty for none.',
+    done: 'Overdraft limit saved.',
+  },
+};
+
+/** The buffer, or the overdraft limit below it. */
+export function BufferSheet({ setting = 'bufferCents' }: { setting?: keyof typeof AMOUNTS }) {
+  const cents = useHousehold().settings[setting];
+  const { title, hint, done } = AMOUNTS[setting];
   const { style } = useFormat();
   const plan = usePlan();
   const { close } = useSheets();
   const { save } = useActions();
   const form = useForm({
-    initial: { amount: editableAmount(bufferCents, style) },
+    initial: { amount: editableAmount(cents, style) },
     parse: ({ amount }, need) =>
-      changeSettings({ bufferCents: need('amount', readAmount(amount, style, 'zeroOrMore')) }),
-    onSubmit: (command) => save(command, 'Buffer saved.').then(close),
+      changeSettings({ [setting]: need('amount', readAmount(amount, style, 'zeroOrMore')) }),
+    onSubmit: (command) => save(command, done).then(close),
   });
   const after = usePreview(form.dirty ? form.parsed : null);
   return (
     <FormSheet
-      title="Safety buffer"
+      title={title}
       form={form}
       summary={<BeforeAfter label="Safe to spend" before={plan.figureCents} after={after?.figureCents} />}
     >
@@ -34,7 +49,7 @@ export function BufferSheet() {
         autoFocus
         selectTextOnFocus
         label="Amount"
-        hint="This much is never counted as safe to spend."
+        hint={hint}
         {...form.field('amount')}
         onSubmitEditing={form.submit}
       />

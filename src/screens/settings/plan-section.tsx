@@ -10,6 +10,8 @@ import { useHousehold, usePlan } from '@/store/hooks';
 
 import { BufferSheet } from './buffer-sheet';
 import { CurrencySheet } from './currency-sheet';
+import { HolidaysSheet } from './holidays-sheet';
+import { REGION_NAMES } from '../schedule/shift-fields';
 import { useActions } from '../shared/use-actions';
 
 export function PlanSection() {
@@ -32,6 +34,18 @@ export function PlanSection() {
           title="Safety buffer"
           value={format.money(settings.bufferCents)}
           onPress={() => sheets.show(<BufferSheet />)}
+        />
+        <Row
+          trailing
+          title="Overdraft limit"
+          value={settings.overdraftCents > 0 ? format.money(settings.overdraftCents) : 'None'}
+          onPress={() => sheets.show(<BufferSheet setting="overdraftCents" />)}
+        />
+        <Row
+          trailing
+          title="Bank holidays"
+          value={settings.holidays ? REGION_NAMES[settings.holidays] : 'None'}
+          onPress={() => sheets.show(<HolidaysSheet />)}
         />
         <Row
           trailing

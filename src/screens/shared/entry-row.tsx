@@ -1,35 +1,74 @@
 import Undo from 'lucide-react-native/icons/undo-2';
+import { memo, useEffect } from 'react';
+import { View } from 'react-native';
 
 import { Amount } from '@/components/amount';
 import { IconButton } from '@/components/button';
 import { DateBadge } from '@/components/date-badge';
 import { useFormat } from '@/components/format';
 import { Row } from '@/components/row';
+import { TARGET } from '@/components/theme';
+import { civil } from '@/domain/calendar/day';
 import type { Entry } from '@/domain/records';
+import { canUndo } from '@/store/commands/undo';
+import { useHousehold } from '@/store/hooks';
 
 import { isSecondTap } from './tap-guard';
 import { useActions } from './use-actions';
 
-/** A payment or received pay, with its undo. */
-export function EntryRow({ entry }: { entry: Entry }) {
+const VERBS = { paid: 'Paid', received: 'Received', spent: 'Spent', skipped: 'Skipped', balance: 'Typed' };
+const UNNAMED = {
+  paid: 'Bill',
+  received: 'Pay',
+  spent: 'Spending',
+  skipped: 'Bill',
+  balance: 'Balance updated',
+};
+
+export const entryName = ({ name, kind }: Entry) => name || UNNAMED[kind];
+
+interface Props {
+  entry: Entry;
+  /** Shows what it did to the balance, in place of its amount. */
+  asChange?: boolean;
+  /** From `useEntries`. */
+  watch?: (seq: number) => () => void;
+}
+
+/** A line of history, with its undo. */
+export const EntryRow = memo(function EntryRow({ entry, asChange, watch }: Props) {
   const format = useFormat();
+  const { account } = useHousehold();
   const { undo, report } = useActions();
-  const verb = entry.kind === 'paid' ? 'Paid' : 'Received';
+  const { seq, kind, day, amountCents, changeCents } = entry;
+  useEffect(() => watch?.(seq), [watch, seq]);
+
   const due = entry.occurrence && `due ${format.day(entry.occurrence.date)}`;
+  const unmoved = asChange && changeCents === 0;
+  const details = [
+    format.today - day > 180 && civil(day).year,
+    kind === 'balance' || unmoved ? `${VERBS[kind]} ${format.short(amountCents)}` : VERBS[kind],
+    due,
+    unmoved && kind !== 'balance' && kind !== 'skipped' && 'already in the balance',
+  ];
   return (
     <Row
-      leading={<DateBadge day={entry.day} />}
-      title={entry.name}
-      detail={due ? `${verb} · ${due}` : verb}
-      value={<Amount cents={entry.amountCents} />}
+      leading={<DateBadge day={day} />}
+      title={entryName(entry)}
+      detail={details.filter(Boolean).join(' · ')}
+      value={!unmoved && <Amount signed={asChange} cents={asChange ? changeCents : amountCents} />}
       action={
-        <IconButton
-          glyph={Undo}
-          color="muted"
-          label={`Undo: ${entry.name}, ${due ?? format.day(entry.day)}`}
-          onPress={() => isSecondTap() || report(undo(entry))}
-        />
+        canUndo(entry, account) ? (
+          <IconButton
+            glyph={Undo}
+            color="muted"
+            label={`Undo: ${entryName(entry)}, ${due ?? format.day(day)}`}
+            onPress={() => isSecondTap() || report(undo(entry))}
+          />
+        ) : (
+          <View style={{ width: TARGET }} />
+        )
       }
     />
   );
-}
+});

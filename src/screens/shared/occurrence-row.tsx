@@ -7,32 +7,36 @@ import { useFormat } from '@/components/format';
 import { Row } from '@/components/row';
 import { civil, type Day } from '@/domain/calendar/day';
 import { capitalize, countOf, relativeDay } from '@/domain/calendar/day-format';
-import { describeRepeat } from '@/domain/series/describe';
+import { describePattern } from '@/domain/series/describe';
 import type { Occurrence } from '@/domain/series/occurrences';
 
 const SOON_DAYS = 7;
 
 function timing({ series, date }: Occurrence, today: Day): string {
+  if (date < today && series.autopay) return capitalize(relativeDay(date, today));
   if (date < today) return `${countOf(today - date, 'day')} ${series.kind === 'bill' ? 'overdue' : 'late'}`;
   if (date - today <= SOON_DAYS) return capitalize(relativeDay(date, today));
-  const repeat = describeRepeat(series.rule.repeat);
+  const repeat = describePattern(series.rule);
   return date - today > 180 ? `${civil(date).year} · ${repeat}` : repeat;
 }
 
 interface Props {
   occurrence: Occurrence;
   onPress: () => void;
-  onSettle: () => void;
+  onSettle?: () => void;
+  'aria-label'?: string;
 }
 
-export function OccurrenceRow({ occurrence, onPress, onSettle }: Props) {
+export function OccurrenceRow({ occurrence, onPress, onSettle, ...access }: Props) {
   const format = useFormat();
   const { series, date, dueCents, totalCents } = occurrence;
-  const late = date < format.today;
+  const late = date < format.today && !series.autopay;
   const details = [
     timing(occurrence, format.today),
     series.autopay && 'Autopay',
-    dueCents < totalCents && `${format.short(totalCents - dueCents)} paid`,
+    series.saveUpSince !== null && 'Saving up',
+    dueCents < totalCents &&
+      `${format.short(totalCents - dueCents)} ${series.kind === 'bill' ? 'paid' : 'in'}`,
   ];
   return (
     <Row
@@ -42,14 +46,18 @@ export function OccurrenceRow({ occurrence, onPress, onSettle }: Props) {
       detailColor={late ? 'negative' : 'muted'}
       value={<Amount cents={dueCents} />}
       onPress={onPress}
+      {...access}
+      trailing={!onSettle}
       action={
-        <IconButton
-          ring
-          glyph={Check}
-          color="accent"
-          label={`Mark ${series.kind === 'bill' ? 'paid' : 'received'}: ${series.name}, ${format.day(date)}`}
-          onPress={onSettle}
-        />
+        onSettle && (
+          <IconButton
+            ring
+            glyph={Check}
+            color="accent"
+            label={`Mark ${series.kind === 'bill' ? 'paid' : 'received'}: ${series.name}, ${format.day(date)}`}
+            onPress={onSettle}
+          />
+        )
       }
     />
   );

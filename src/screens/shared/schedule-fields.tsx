@@ -1,31 +1,40 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { ChoiceField } from '@/components/form/choice-field';
 import { DateField } from '@/components/form/date-field';
 import type { ValueProps } from '@/components/form/field';
 import { useFormat } from '@/components/format';
-import type { Day } from '@/domain/calendar/day';
-import type { Repeat, Rule, Series } from '@/domain/records';
-import { describeRepeat } from '@/domain/series/describe';
+import { Text } from '@/components/text';
+import { type Day, fromIso } from '@/domain/calendar/day';
+import type { HolidayRegion } from '@/domain/calendar/working-days';
+import type { Format } from '@/domain/format';
+import type { Repeat, Series } from '@/domain/records';
+import { describePattern } from '@/domain/series/describe';
+import { type Pattern, suggestPatterns } from '@/domain/series/suggest';
 
-export type Pattern = Pick<Rule, 'repeat' | 'shift'>;
+import { CustomRepeat } from '../schedule/custom-repeat';
 
-const every = (count: number, unit: Repeat['unit']): Pattern => ({
-  repeat: { every: count, unit },
-  shift: 'none',
-});
+export type { Pattern };
 
-export const MONTHLY = every(1, 'month');
-export const BIWEEKLY = every(2, 'week');
+const every = (count: number, unit: Repeat['unit']) =>
+  ({ repeat: { every: count, unit }, shift: 'none' }) satisfies Pattern;
+
+export const MONTHLY: Pattern = every(1, 'month');
+export const BIWEEKLY: Pattern = every(2, 'week');
+const ONCE: Pattern = { repeat: null, shift: 'none' };
 const SEMIMONTHLY: Pattern = {
   repeat: { every: 1, unit: 'month', on: { dates: [1, 15] } },
   shift: 'earlier',
 };
 
-const PATTERNS: Record<Series['kind'], Pattern[]> = {
-  bill: [{ repeat: null, shift: 'none' }, every(1, 'week'), BIWEEKLY, MONTHLY, every(1, 'year')],
-  income: [every(1, 'week'), BIWEEKLY, SEMIMONTHLY, MONTHLY],
+export const USUAL_PATTERNS: Record<Series['kind'], Pattern[]> = {
+  bill: [ONCE, every(1, 'week'), BIWEEKLY, MONTHLY, every(1, 'year')],
+  income: [every(1, 'week'), BIWEEKLY, every(4, 'week'), SEMIMONTHLY, MONTHLY],
 };
+const OTHER = 'Other';
+
+export const nextDatesText = (dates: Day[], format: Format) =>
+  dates.length > 1 ? `Next: ${dates.map(format.day).join(' · ')}` : undefined;
 
 interface Props {
   kind: Series['kind'];
@@ -33,23 +42,70 @@ interface Props {
   pattern: Omit<ValueProps<Pattern>, 'label'>;
   /** The first dates that these choices give. */
   nextDates: Day[];
+  holidays?: HolidayRegion | null;
+  /** An income may come just once, unless it is the one that sets payday. */
+  offerOnce?: boolean;
   decorateDate?: (field: ReactNode) => ReactNode;
 }
 
-export function ScheduleFields({ kind, date, pattern, nextDates, decorateDate = (field) => field }: Props) {
+export function ScheduleFields(props: Props) {
+  const {
+    kind,
+    date,
+    pattern,
+    nextDates,
+    holidays = null,
+    offerOnce,
+    decorateDate = (field) => field,
+  } = props;
   const format = useFormat();
-  const options = PATTERNS[kind].map((value) => ({ value, label: describeRepeat(value.repeat) }));
-  const current = describeRepeat(pattern.value.repeat);
-  if (!options.some(({ label }) => label === current)) options.push({ value: pattern.value, label: current });
+  const [custom, setCustom] = useState(false);
+  const first = fromIso(date.value);
+  const { repeat, shift } = pattern.value;
+
+  const offered = [
+    ...(offerOnce ? [ONCE] : []),
+    ...USUAL_PATTERNS[kind],
+    ...(first === null ? [] : suggestPatterns(first, holidays)),
+  ];
+  const choices = new Map(offered.map((it) => [describePattern(it), it]));
+  const current = describePattern(pattern.value);
+
+  function choose(label: string) {
+    setCustom(label === OTHER);
+    const chosen = label === OTHER && !repeat ? MONTHLY : choices.get(label);
+    if (!chosen || label === current) return;
+    // A shift that the user picked outlasts a change of repeat. One that came with the repeat does not.
+    const cameWithIt = choices.get(current)?.shift === shift || current === 'Last working day';
+    const keeps = chosen.shift === 'none' && !cameWithIt;
+    pattern.onChange(keeps ? { ...chosen, shift } : chosen);
+  }
+
+  const labels = new Set([...choices.keys(), ...(custom ? [] : [current]), OTHER]);
+  const next = nextDatesText(nextDates, format);
   return (
     <>
       {decorateDate(<DateField label={kind === 'bill' ? 'Due date' : 'Next payday'} {...date} />)}
       <ChoiceField
         label="Repeats"
-        options={options}
-        hint={nextDates.length > 1 ? `Next: ${nextDates.map(format.day).join(' · ')}` : undefined}
-        {...pattern}
+        options={[...labels].map((label) => ({ value: label, label }))}
+        hint={custom ? undefined : next}
+        error={pattern.error}
+        value={custom ? OTHER : current}
+        onChange={choose}
       />
+      {custom && repeat && (
+        <>
+          <CustomRepeat
+            first={first ?? format.today}
+            value={repeat}
+            onChange={(changed) => pattern.onChange({ repeat: changed, shift })}
+          />
+          <Text variant="small" color="muted">
+            {next ? `${current}. ${next}` : current}
+          </Text>
+        </>
+      )}
     </>
   );
 }

@@ -1,0 +1,31 @@
+import { Chip } from '../chip';
+import type { Choices } from '../segmented';
+import { Line } from '../stack';
+import { Field, type ValueProps } from './field';
+
+/** Any number of a few options. The chosen ones keep the options' order. */
+export function MultiChoiceField<Value>({
+  options,
+  value,
+  onChange,
+  ...field
+}: Pick<Choices<Value>, 'options'> & ValueProps<Value[]>) {
+  const toggle = (tapped: Value) =>
+    onChange(options.map((option) => option.value).filter((it) => value.includes(it) !== (it === tapped)));
+  return (
+    <Field {...field}>
+      <Line role="group" aria-label={field.label} gap="s" wrap>
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            role="checkbox"
+            aria-checked={value.includes(option.value)}
+            chosen={value.includes(option.value)}
+            label={option.label}
+            onPress={() => toggle(option.value)}
+          />
+        ))}
+      </Line>
+    </Field>
+  );
+}

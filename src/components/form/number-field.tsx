@@ -1,0 +1,29 @@
+import { useState } from 'react';
+
+import type { ValueProps } from './field';
+import { TextField } from './text-field';
+
+/** A whole number from 1 up. Anything else is turned down as it is typed, so what shows is what is saved. */
+export function NumberField({ value, onChange, most, ...field }: ValueProps<number> & { most: number }) {
+  const [typing, setTyping] = useState<'empty' | 'refused' | null>(null);
+
+  function change(text: string) {
+    const number = /^\s*\d+\s*$/.test(text) ? Number(text) : 0;
+    const valid = number >= 1 && number <= most;
+    setTyping(valid ? null : text === '' ? 'empty' : 'refused');
+    if (valid) onChange(number);
+  }
+
+  return (
+    <TextField
+      selectTextOnFocus
+      inputMode="numeric"
+      {...field}
+      value={typing === 'empty' ? '' : String(value)}
+      placeholder={String(value)}
+      error={typing === 'refused' ? `Enter a number from 1 to ${most}.` : field.error}
+      onChange={change}
+      onBlur={() => setTyping(null)}
+    />
+  );
+}

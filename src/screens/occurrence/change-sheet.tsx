@@ -1,0 +1,69 @@
+import { BeforeAfter } from '@/components/before-after';
+import { AmountField } from '@/components/form/amount-field';
+import { DateField } from '@/components/form/date-field';
+import { useForm } from '@/components/form/use-form';
+import { useFormat } from '@/components/format';
+import { useSheets } from '@/components/sheet/sheet-host';
+import { Text } from '@/components/text';
+import { toIso } from '@/domain/calendar/day';
+import { readAmount, readDay } from '@/domain/input';
+import { editableAmount } from '@/domain/money/money-format';
+import { type Occurrence, refOf } from '@/domain/series/occurrences';
+import { changeOccurrence } from '@/store/commands/occurrence';
+import { usePlan, usePreview } from '@/store/hooks';
+
+import { FormSheet } from '../shared/form-sheet';
+import { useActions } from '../shared/use-actions';
+
+/** Gives one occurrence another date, or another amount. */
+export function ChangeSheet({ occurrence, what }: { occurrence: Occurrence; what: 'date' | 'amount' }) {
+  const format = useFormat();
+  const plan = usePlan();
+  const { close } = useSheets();
+  const { save } = useActions();
+  const { series, date, totalCents, dueCents } = occurrence;
+
+  const form = useForm({
+    initial: { date: toIso(Math.max(date, format.today)), amount: editableAmount(totalCents, format.style) },
+    parse: (values, need) =>
+      changeOccurrence(
+        refOf(occurrence),
+        what === 'date'
+          ? { date: need('date', readDay(values.date, format.today, 'notPast')) }
+          : { totalCents: need('amount', readAmount(values.amount, format.style)) },
+      ),
+    onSubmit: (command) =>
+      save(command, `${series.name} ${what === 'date' ? 'moved' : 'changed'}.`).then(close),
+  });
+  const after = usePreview(form.dirty ? form.parsed : null);
+
+  return (
+    <FormSheet
+      title={`${series.name}, ${format.day(date)}`}
+      form={form}
+      summary={<BeforeAfter label="Safe to spend" before={plan.figureCents} after={after?.figureCents} />}
+    >
+      {what === 'date' ? (
+        <DateField label="New date" {...form.field('date')} />
+      ) : (
+        <AmountField
+          autoFocus
+          selectTextOnFocus
+          label="Amount this time"
+          hint={
+            dueCents < totalCents
+              ? `In all, with the ${format.short(totalCents - dueCents)} so far.`
+              : undefined
+          }
+          {...form.field('amount')}
+          onSubmitEditing={form.submit}
+        />
+      )}
+      {series.rule.repeat && (
+        <Text variant="small" color="muted">
+          Only this one changes.
+        </Text>
+      )}
+    </FormSheet>
+  );
+}

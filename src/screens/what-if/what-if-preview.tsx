@@ -1,0 +1,55 @@
+import { BeforeAfter } from '@/components/before-after';
+import { useFormat } from '@/components/format';
+import { Notice } from '@/components/notice';
+import { Column } from '@/components/stack';
+import { lowestDay } from '@/domain/plan/flows';
+import { verdictOn } from '@/domain/plan/verdict';
+import { monthlyTotal, perMonth } from '@/domain/series/monthly';
+import { type NewWhatIf, stage } from '@/store/commands/what-if';
+import { preview } from '@/store/draft';
+import { planOf, useHousehold, usePlan } from '@/store/hooks';
+import { useSession } from '@/store/session';
+
+/** What staging a what-if would do. Null shows the figures as they are. */
+export function WhatIfPreview({ whatIf }: { whatIf: NewWhatIf | null }) {
+  const household = useHousehold();
+  const before = usePlan();
+  const format = useFormat();
+  const { store, today } = useSession();
+
+  const staged = whatIf && preview(household, store.clock(), stage(whatIf));
+  const after = staged && planOf(staged, today);
+  const verdict = staged && after && verdictOn(whatIf, staged, { before, after }, format);
+  const low = lowestDay((after ?? before).forecast);
+  const lookAhead = after?.lookAhead ?? before.lookAhead;
+  const cause = lookAhead?.outflow?.kind === 'bill' ? lookAhead.outflow.name : 'later bills';
+  const income = whatIf?.repeat ? monthlyTotal(household, 'income', today) : 0;
+  const left = income && income - monthlyTotal(household, 'bill', today);
+
+  return (
+    <Column gap="s">
+      {verdict && (
+        <Column aria-live="polite">
+          <Notice tone={verdict.fits ? 'good' : 'warning'} text={[{ strong: verdict.text }]} />
+        </Column>
+      )}
+      <BeforeAfter label="Safe to spend" before={before.figureCents} after={after?.figureCents} />
+      {lookAhead && (
+        <BeforeAfter label={`Free after ${cause}`} before={before.freeCents} after={after?.freeCents} />
+      )}
+      <BeforeAfter
+        label={`Low point, ${format.day(low.date)}`}
+        before={lowestDay(before.forecast).sureCents}
+        after={after ? low.sureCents : undefined}
+      />
+      <BeforeAfter label="Per day" before={before.perDayCents} after={after?.perDayCents} />
+      {whatIf?.repeat && income > 0 && (
+        <BeforeAfter
+          label="Left a month"
+          before={left}
+          after={left + perMonth(whatIf.amountCents, whatIf.repeat) * (whatIf.kind === 'purchase' ? -1 : 1)}
+        />
+      )}
+    </Column>
+  );
+}
