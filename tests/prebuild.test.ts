@@ -1,0 +1,144 @@
+// Generates the native projects, and reads what they would ask of each phone.
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+import plist from '@expo/plist';
+
+const ANDROID_PERMISSIONS = {
+  CAMERA: 'scanning a bill',
+  DETECT_SCREEN_CAPTURE: 'expo-screen-capture crashes without it on Android 14',
+  POST_NOTIFICATIONS: 'reminders',
+  RECEIVE_BOOT_COMPLETED: 'reminders after a restart',
+  USE_BIOMETRIC: 'the app lock',
+  USE_FINGERPRINT: 'the app lock, up to Android 8',
+  WRITE_EXTERNAL_STORAGE: 'the camera, up to Android 9',
+};
+const APP_GROUP = { 'com.apple.security.application-groups': ['group.app.safespending.planner'] };
+
+let root;
+const read = (path) => readFileSync(resolve(root, path), 'utf8');
+const readPlist = (path) => ({ ...plist.parse(read(path)) });
+const run = (program, args, cwd) =>
+  execFileSync(process.execPath, [require.resolve(program), ...args], {
+    cwd,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
+    stdio: 'pipe',
+  });
+
+function permissions(path, removed) {
+  const tags = existsSync(resolve(root, path)) ? (read(path).match(/<uses-permission[^>]*>/g) ?? []) : [];
+  return tags
+    .filter((tag) => tag.includes('tools:node="remove"') === removed)
+    .map((tag) => /android:name="([^"]+)"/.exec(tag)[1].replace('android.permission.', ''));
+}
+
+function linked(platform) {
+  const ask = (command) =>
+    JSON.parse(run('expo/bin/autolinking', [command, '--platform', platform, '--json']));
+  return [
+    ...ask('resolve').modules.map((it) => it.packageName),
+    ...Object.keys(ask('react-native-config').dependencies),
+  ];
+}
+
+beforeAll(() => {
+  root = mkdtempSync(join(tmpdir(), 'prebuild-'));
+  for (const name of ['app.json', 'package.json', 'react-native.config.js', 'assets', 'plugins']) {
+    cpSync(name, join(root, name), { recursive: true });
+  }
+  symlinkSync(resolve('node_modules'), join(root, 'node_modules'), 'junction');
+  run('expo/bin/cli', ['prebuild', '--no-install'], root);
+});
+afterAll(() => rmSync(root, { recursive: true, force: true }));
+
+describe('Android', () => {
+  const MAIN = 'android/app/src/main/AndroidManifest.xml';
+  const RELEASE = 'android/app/src/release/AndroidManifest.xml';
+
+  test('a release keeps only the permissions that a feature needs, whichever library asks', () => {
+    const libraries = linked('android').map(
+      (name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`,
+    );
+    const asked = [MAIN, RELEASE, ...libraries].flatMap((path) => permissions(path, false));
+    const removed = [MAIN, RELEASE].flatMap((path) => permissions(path, true));
+    expect([...new Set(asked)].filter((name) => !removed.includes(name)).sort()).toEqual(
+      Object.keys(ANDROID_PERMISSIONS),
+    );
+    expect(permissions(RELEASE, true)).toEqual(
+      expect.arrayContaining(['INTERNET', 'com.google.android.c2dm.permission.RECEIVE']),
+    );
+    expect(read(RELEASE)).toMatch(/WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"/);
+  });
+
+  test('a debug build can still reach the development server', () => {
+    expect(permissions(MAIN, false)).toContain('INTERNET');
+  });
+
+  test('backups, updates and Google services are off', () => {
+    expect(read(MAIN)).toContain('android:allowBackup="false"');
+    expect(read(MAIN)).toContain('"expo.modules.updates.ENABLED" android:value="false"');
+    expect(read('android/app/build.gradle') + read('android/build.gradle')).not.toContain('google-services');
+  });
+
+  test('the widget updates itself, and the icons and splash screen are there', () => {
+    const res = 'android/app/src/main/res';
+    expect(read(MAIN)).toContain('android:name=".widget.Payday"');
+    expect(read(`${res}/xml/widgetprovider_payday.xml`)).toContain('android:updatePeriodMillis="1800000"');
+    expect(read(`${res}/mipmap-anydpi-v26/ic_launcher.xml`)).toContain('<monochrome');
+    for (const name of ['notification_icon', 'splashscreen_logo']) {
+      expect(existsSync(join(root, res, `drawable-xhdpi/${name}.png`))).toBe(true);
+    }
+  });
+});
+
+describe('iOS', () => {
+  test('the only entitlement is the app group: no push and no iCloud', () => {
+    expect(readPlist('ios/SafeSpending/SafeSpending.entitlements')).toEqual(APP_GROUP);
+    expect(readPlist('ios/ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements')).toEqual(APP_GROUP);
+  });
+
+  test('it asks for the camera, photos and Face ID, in its own words, and runs nothing in the background', () => {
+    const info = readPlist('ios/SafeSpending/Info.plist');
+    const own = expect.stringMatching(/^Safe Spending /);
+    expect(
+      Object.fromEntries(Object.entries(info).filter(([key]) => key.endsWith('UsageDescription'))),
+    ).toEqual({
+      NSCameraUsageDescription: own,
+      NSFaceIDUsageDescription: own,
+      NSPhotoLibraryUsageDescription: own,
+      // The development client's, which the build phase below takes out of a release.
+      NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
+    });
+    expect(read('ios/SafeSpending.xcodeproj/project.pbxproj')).toContain(
+      'Strip Local Network Keys for Release',
+    );
+    for (const key of ['UIBackgroundModes', 'NSSupportsLiveActivities', 'UIFileSharingEnabled']) {
+      expect(info).not.toHaveProperty(key);
+    }
+  });
+
+  test('it has no ML Kit, updates or tracking', () => {
+    expect(read('ios/Podfile')).toMatch(/^ENV\['EXPO_MLKIT_OCR_DISABLE_MLKIT'\] = '1'$/m);
+    expect(readPlist('ios/SafeSpending/Supporting/Expo.plist').EXUpdatesEnabled).toBe(false);
+    expect(readPlist('ios/SafeSpending/PrivacyInfo.xcprivacy')).toMatchObject({
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: [],
+    });
+    const modules = linked('ios');
+    expect(modules).toContain('@dr.pogodin/react-native-fs');
+    expect(
+      modules.filter((name) => /^expo-updates$|insights|observe|analytics|firebase|sentry/.test(name)),
+    ).toEqual([]);
+  });
+
+  test('the widget has its four families, and the icon and splash screen are there', () => {
+    expect(read('ios/Podfile')).toContain('ExpoWidgetsTarget');
+    expect(read('ios/ExpoWidgetsTarget/Payday.swift')).toContain(
+      '[.accessoryInline, .accessoryCircular, .accessoryRectangular, .systemSmall]',
+    );
+    expect(read('ios/SafeSpending/Images.xcassets/AppIcon.appiconset/Contents.json')).toContain('.png');
+    expect(read('ios/SafeSpending/SplashScreen.storyboard')).toContain('SplashScreenLogo');
+  });
+});
