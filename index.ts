@@ -1,3 +1,7 @@
 // uuid needs this on Hermes, before anything makes an id.
 import 'react-native-get-random-values';
 import 'expo-router/entry';
+
+import { registerWidgets } from './src/device/widgets/widgets';
+
+registerWidgets();

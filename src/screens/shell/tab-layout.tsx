@@ -10,6 +10,8 @@ import { Text } from '@/components/text';
 import { column, space, useColors } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
 
+import { ReminderResponses } from '../reminders/reminder-responses';
+
 const TABS = [
   { name: 'index', title: 'Home', glyph: House },
   { name: 'bills', title: 'Bills', glyph: ReceiptText },
@@ -52,11 +54,14 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 export function TabLayout() {
   return (
-    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      {TABS.map(({ name, title }) => (
-        <Tabs.Screen key={name} name={name} options={{ title }} />
-      ))}
-    </Tabs>
+    <>
+      <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+        {TABS.map(({ name, title }) => (
+          <Tabs.Screen key={name} name={name} options={{ title }} />
+        ))}
+      </Tabs>
+      <ReminderResponses />
+    </>
   );
 }
 

@@ -7,6 +7,7 @@ jest.mock('expo-sqlite', () => {
   const { sqliteFile } = require('../../../tools/sqlite-file');
   const { scratchPath } = require('../scratch');
   return {
+    defaultDatabaseDirectory: '/mock/document/SQLite',
     openDatabaseAsync: (name) => sqliteFile(scratchPath(name)).open(),
     deleteDatabaseAsync: (name) => sqliteFile(scratchPath(name)).remove(),
   };

@@ -1,0 +1,20 @@
+import type { NotificationRequest } from 'expo-notifications';
+import * as z from 'zod/mini';
+
+import type { Reminder } from '@/domain/reminders/reminder';
+
+export const MARK_PAID = 'markPaid';
+
+/** What a notification carries besides its words. */
+const payloadSchema = z.object({
+  at: z.number(),
+  items: z.array(z.object({ seriesId: z.string(), place: z.int() })),
+});
+
+export type Payload = z.infer<typeof payloadSchema>;
+
+export const toPayload = ({ at, items }: Reminder): Payload => ({ at: at.getTime(), items });
+
+export function payloadOf({ content }: NotificationRequest): Payload {
+  return payloadSchema.safeParse(content.data).data ?? { at: 0, items: [] };
+}

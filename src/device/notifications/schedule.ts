@@ -1,0 +1,146 @@
+import {
+  cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
+  dismissNotificationAsync,
+  getAllScheduledNotificationsAsync,
+  getPresentedNotificationsAsync,
+  type NotificationRequest,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationCategoryAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
+import * as z from 'zod/mini';
+
+import { MS_PER_DAY } from '@/domain/calendar/day';
+import { MAX_LEAD_DAYS } from '@/domain/records';
+import type { Reminder } from '@/domain/reminders/reminder';
+import type { OccurrenceRef } from '@/domain/series/occurrences';
+
+import { MARK_PAID, payloadOf, toPayload } from './payload';
+import { CHANNEL, prepareChannel, readPermission } from './permission';
+import { note } from '../notes';
+
+export interface Wanted {
+  reminders(now: Date, said: ReadonlySet<string>): Reminder[];
+  isOpen(item: OccurrenceRef): boolean;
+}
+
+/** Each reminder that was handed to the phone. Neither phone lists those that were shown and swiped away. */
+const log = note(
+  'reminders',
+  z.array(z.object({ id: z.string(), at: z.number(), topics: z.array(z.string()) })),
+  [],
+);
+
+const REMEMBERED_MS = (MAX_LEAD_DAYS + 2) * MS_PER_DAY;
+/** Without the exact-alarm permission, Android may deliver this much later. */
+const MOST_DELAY_MS = 60 * 60_000;
+
+let queue: Promise<unknown> = Promise.resolve();
+let latest: Wanted | null = null;
+
+function inTurn(work: () => Promise<void>): Promise<void> {
+  const turn = queue.then(work);
+  queue = turn.catch(() => undefined);
+  return turn;
+}
+
+/** Makes the phone's notifications match. Of several calls that are waiting, only the last does the work. */
+export function syncReminders(wanted: Wanted): Promise<void> {
+  latest = wanted;
+  return inTurn(async () => {
+    if (latest === wanted) await match(wanted);
+  });
+}
+
+/** Removes pending and delivered notifications, after any scheduling that is under way. */
+export function clearReminders(): Promise<void> {
+  latest = null;
+  return inTurn(async () => {
+    await cancelAllScheduledNotificationsAsync();
+    await dismissAllNotificationsAsync();
+    clearLastNotificationResponse();
+  });
+}
+
+async function prepare() {
+  // Without a handler, a reminder that falls due while the app is open is never shown.
+  setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+  await prepareChannel();
+  // An action that stays in the background never reaches an app that was closed.
+  const options = { opensAppToForeground: true, isAuthenticationRequired: true };
+  await setNotificationCategoryAsync('bills', [{ identifier: MARK_PAID, buttonTitle: 'Mark paid', options }]);
+}
+
+async function match(wanted: Wanted) {
+  await prepare();
+  const allowed = (await readPermission()) === 'granted';
+  const listed = await getAllScheduledNotificationsAsync();
+  const now = Date.now();
+  const isSettled = (request: NotificationRequest) => {
+    const { items } = payloadOf(request);
+    return items.length > 0 && !items.some(wanted.isOpen);
+  };
+
+  // One that is still listed after its time has not been shown. It is either on its way, or lost.
+  const late = listed.filter((request) => payloadOf(request).at <= now);
+  const onItsWay = late.filter((it) => allowed && now - payloadOf(it).at < MOST_DELAY_MS && !isSettled(it));
+  const lost = new Set(late.filter((it) => !onItsWay.includes(it)).map((it) => it.identifier));
+  const entries = log.read().filter(({ id, at }) => at <= now && now - at < REMEMBERED_MS && !lost.has(id));
+
+  const reminders = allowed
+    ? wanted.reminders(new Date(now), new Set(entries.flatMap((it) => it.topics)))
+    : [];
+  const kept = new Set([...reminders.map(({ id }) => id), ...onItsWay.map((it) => it.identifier)]);
+  for (const { identifier } of listed) {
+    if (!kept.has(identifier)) await cancelScheduledNotificationAsync(identifier);
+  }
+
+  // All are scheduled again, changed or not: after a force stop, Android lists alarms that it has dropped.
+  const failures: unknown[] = [];
+  for (const reminder of reminders) {
+    const { id, at, topics } = reminder;
+    // A time that passed a moment ago is rejected by iOS, and silently dropped by Android.
+    const isAhead = () => at.getTime() > Date.now();
+    let isSet = false;
+    try {
+      await schedule(reminder);
+      isSet = isAhead();
+    } catch (error) {
+      if (isAhead()) failures.push(error);
+    }
+    if (isSet || listed.some(({ identifier }) => identifier === id))
+      entries.push({ id, at: at.getTime(), topics });
+  }
+  log.write(entries);
+
+  for (const { request } of await getPresentedNotificationsAsync()) {
+    if (isSettled(request)) await dismissNotificationAsync(request.identifier);
+  }
+  if (failures.length > 0) throw failures[0];
+}
+
+function schedule(reminder: Reminder) {
+  const { id, kind, at, title, body } = reminder;
+  return scheduleNotificationAsync({
+    identifier: id,
+    content: {
+      title,
+      body,
+      sound: true,
+      data: toPayload(reminder),
+      ...(kind === 'bills' && { categoryIdentifier: 'bills' }),
+    },
+    trigger: { type: SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
+  });
+}

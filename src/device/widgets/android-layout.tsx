@@ -1,0 +1,53 @@
+import { FlexWidget, TextWidget } from 'react-native-android-widget';
+
+import type { Snapshot } from '@/domain/widget/snapshot';
+
+// The colours of the figure's card, which is the same in light and dark.
+const GROUND = '#0C3B2E';
+/** Android shrinks text to fit only in a box of a set size. */
+const STRONG = { color: '#FFFFFF', fontWeight: '700', adjustsFontSizeToFit: true } as const;
+const MUTED = { color: '#C3DDD2' } as const;
+
+/** The library calls this as a plain function and draws a picture of the result, so it can use no hooks. */
+export function AndroidLayout({ headline, detail, line, amount, amountLabel, safeCents = 0 }: Snapshot) {
+  const hasAmount = amount !== undefined && amountLabel !== undefined;
+  return (
+    <FlexWidget
+      clickAction="OPEN_APP"
+      accessibilityLabel={hasAmount ? `${line}. ${amount} ${amountLabel}` : line}
+      style={{
+        width: 'match_parent',
+        height: 'match_parent',
+        justifyContent: hasAmount ? 'space-between' : 'center',
+        padding: 14,
+        borderRadius: 22,
+        backgroundColor: GROUND,
+      }}
+    >
+      <FlexWidget style={{ width: 'match_parent' }}>
+        <TextWidget
+          text={headline}
+          maxLines={1}
+          style={{ ...STRONG, width: 'match_parent', height: 36, fontSize: 26 }}
+        />
+        <TextWidget text={detail} maxLines={2} truncate="END" style={{ ...MUTED, fontSize: 14 }} />
+      </FlexWidget>
+      {hasAmount && (
+        <FlexWidget style={{ width: 'match_parent' }}>
+          <TextWidget
+            text={amount}
+            maxLines={1}
+            style={{
+              ...STRONG,
+              width: 'match_parent',
+              height: 30,
+              fontSize: 22,
+              color: safeCents < 0 ? '#FFA199' : '#5FD3A5',
+            }}
+          />
+          <TextWidget text={amountLabel} maxLines={2} style={{ ...MUTED, fontSize: 12 }} />
+        </FlexWidget>
+      )}
+    </FlexWidget>
+  );
+}

@@ -1,0 +1,3 @@
+export function ReminderResponses() {
+  return null;
+}
