@@ -1,30 +1,29 @@
-import { civil, dayOf } from '../calendar/day';
-import { dateOrderOf } from '../calendar/day-format';
-import { MAX_NAME_LENGTH } from '../records';
+import { readAmount } from './amount';
+import { readBiller } from './biller';
+import { dayOrderOf } from './day-order';
+import { readDueDate } from './due-date';
+import { sheetOf } from './layout/sheet';
 import type { Page } from './page';
-import type { BillReading, Field, ReadingContext } from './reading';
+import type { BillReading, ReadingContext } from './reading';
+import { nextInstalment } from './schedule';
 
-const guess = <Value>(value: Value | null): Field<Value> => ({ value, confidence: 'low', runnersUp: [] });
+const YEAR = 365;
 
 /** Proposes a bill's biller, amount and due date from what a recognizer saw. */
 export function readBill(page: Page, { today, locale }: ReadingContext): BillReading {
-  const text = page.lines.map((line) => line.text).join('\n');
-  const name = page.lines.find((line) => /^\D{3,}$/.test(line.text))?.text.slice(0, MAX_NAME_LENGTH);
-  const amount = /(?:total|due)\D{0,20}(\d{1,6})[.,](\d\d)/i.exec(text);
-  const date = /due\D{0,20}(\d\d?)\/(\d\d?)/i.exec(text);
-  const dueDate = guess<number>(null);
-  if (date) {
-    const dayFirst = dateOrderOf(locale) === 'dmy';
-    const [month, day] = [Number(date[dayFirst ? 2 : 1]), Number(date[dayFirst ? 1 : 2])];
-    dueDate.value = dayOf(civil(today).year, month, day);
-    dueDate.runnersUp = [
-      { value: dayOf(civil(today).year, day, month), label: dayFirst ? 'Month first' : 'Day first' },
-    ];
-  }
+  const sheet = sheetOf(page, today);
+  const dayOrder = dayOrderOf(sheet, locale);
+  const instalment = nextInstalment(sheet, dayOrder.order, today);
+  const { field: amountCents, nothingToPay } = readAmount(sheet, instalment);
+  const dueDate = readDueDate(sheet, dayOrder, today, instalment);
   return {
-    biller: guess(name ?? null),
-    amountCents: guess(Number(`${amount?.[1]}${amount?.[2]}`) || null),
+    biller: readBiller(sheet),
+    amountCents,
     dueDate,
-    flags: { farDate: false, nothingToPay: false, autopay: false },
+    flags: {
+      farDate: dueDate.value !== null && Math.abs(dueDate.value - today) > YEAR,
+      nothingToPay,
+      autopay: sheet.notices.has('autopay'),
+    },
   };
 }

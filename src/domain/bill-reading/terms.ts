@@ -1,0 +1,56 @@
+import { civil, clampedDay, type Day, dayOf } from '../calendar/day';
+import { countOf } from '../calendar/day-format';
+import { beside, type Cell, says, type Sheet, stacked } from './layout/sheet';
+import type { Candidate } from './ranking';
+import { wordsOf } from './text/fold';
+import { DAYS } from './vocabulary/date-labels';
+
+const LONGEST_TERM = 120;
+const NUMBER_OF_DAYS = new RegExp(
+  `(?<![\\d.,+-])(\\d{1,3})\\)?[ -]?(?:${wordsOf(DAYS).join('|')}|j\\b)`,
+  'g',
+);
+const NET_DAYS = /(?:(?<![a-z])|terms?)net[ -]?(\d{1,3})(?![\d%]|[.,]\d)/g;
+const DAY_OF_MONTH = /(?<![\d.,])(\d\d?)(?:st|nd|rd|th|er|e|\.)? (?:day )?(?=of|de|van|jeden|eines)/;
+
+/** Whether the line, or the label beside or over it, speaks of paying. */
+function aboutPaying(sheet: Sheet, cell: Cell): boolean {
+  if (says(cell, 'notTerms') && !/^.{0,30}(?:due|pay)\D{0,20}\d/.test(cell.folded)) return false;
+  if (says(cell, 'terms')) return true;
+  const labels = [beside(sheet, cell, -1), stacked(sheet, cell, -1, 1.5)];
+  return labels.some((label) => says(label, 'terms') && !says(label, 'notTerms'));
+}
+
+function endOfMonth(day: Day): Day {
+  const { year, month } = civil(day);
+  return dayOf(year, month + 1, 0);
+}
+
+function nextMonthly(date: number, from: Day): Day {
+  const { year, month } = civil(from);
+  const day = clampedDay(year, month, date);
+  return day >= from ? day : clampedDay(year, month + 1, date);
+}
+
+/** The due dates that payment terms imply, such as "Net 30" or "Due on receipt", counted from `issued`. */
+export function datesFromTerms(sheet: Sheet, issued: Day): Candidate<Day>[] {
+  return sheet.cells.flatMap((cell) => {
+    if (/\d/.test(cell.folded)) {
+      const net = [...cell.folded.matchAll(NET_DAYS)];
+      const counts = [...net, ...cell.folded.matchAll(NUMBER_OF_DAYS)].map((match) => Number(match[1]));
+      // Of two terms, the shorter earns a discount and the longer is the limit.
+      const days = Math.max(...counts);
+      if (days >= 0 && days <= LONGEST_TERM && aboutPaying(sheet, cell)) {
+        const value = says(cell, 'endOfMonth') ? endOfMonth(issued + days) : issued + days;
+        const early = counts.length === 1 && cell.phrases.date.some(({ role }) => role === 'other');
+        const score = (says(cell, 'terms') ? 5 : 4.5) - (early ? 1.5 : 0);
+        return { value, label: `${countOf(days, 'day')} to pay`, score };
+      }
+      const date = says(cell, 'everyMonth') ? Number(DAY_OF_MONTH.exec(cell.folded)?.[1]) : 0;
+      if (date >= 1 && date <= 31 && aboutPaying(sheet, cell)) {
+        return { value: nextMonthly(date, issued), label: 'Each month', score: 3.8 };
+      }
+    }
+    return says(cell, 'onReceipt') ? { value: issued, label: 'On receipt', score: 3.6 } : [];
+  });
+}

@@ -1,0 +1,16 @@
+const foldCharacter = (character: string) =>
+  character === 'ß' ? 's' : character.normalize('NFKD').charAt(0).toLowerCase().charAt(0);
+
+/** Lower case without accents, and of the same length, so that a position in one is a position in the other. */
+export function fold(text: string): string {
+  return text.replace(/[^ -~]/g, foldCharacter).toLowerCase();
+}
+
+/** Letters alone, for comparing words. Recognizers drop spaces, and mistake i for l. */
+export function skeleton(text: string): string {
+  return fold(text)
+    .replace(/[^a-z]+/g, '')
+    .replace(/l/g, 'i');
+}
+
+export const wordsOf = (list: string) => list.trim().split(/\s+/);

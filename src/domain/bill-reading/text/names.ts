@@ -1,0 +1,115 @@
+import { MAX_NAME_LENGTH } from '../../records';
+import { COMMON_WORDS, LEGAL_FORMS, MAIL_HOSTS, STREETS, TITLES, TRADES } from '../vocabulary/names';
+import { fold, skeleton, wordsOf } from './fold';
+
+const setOf = (list: string) => new Set(wordsOf(list).map(skeleton));
+const legalForms = setOf(LEGAL_FORMS);
+const trades = setOf(TRADES);
+const titles = setOf(TITLES);
+const common = setOf(`${COMMON_WORDS} ${TITLES}`);
+const mailHosts = setOf(MAIL_HOSTS);
+
+const STREET = new RegExp(
+  `\\b(?:${wordsOf(STREETS).join('|')})\\b|(?:strase|str|weg|straat|laan)\\.? ?\\d|p\\.? ?[o0]\\.? ?b[o0]x`,
+);
+const POSTCODE =
+  /(?<!\d)\d{5}(?:-\d{4})?(?!\d)|\b[a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2}\b|\b\d{4} ?[a-z]{2}\b|\b[a-z]\d[a-z] ?\d[a-z]\d\b/;
+const HOST =
+  /(?:[a-z\d-]{2,40}\.)(?:co\.|org\.|gov\.|com\.|net\.)?(?:com|net|org|gov|edu|coop|io|info|biz|us|uk|ca|au|nz|ie|in|de|at|ch|fr|be|nl|es|mx|eu)(?![a-z])/g;
+/** Where a name ends and an address, a number or a slogan starts. */
+const NAME_END =
+  / [-–—|•·/] |[|•·:;!?]|[, -] ?(?=\d{2}|\d |#|\(\d|p\.? ?o\.? ?box|www\.|https?)|, (?=.*\d)| (?:and (?:mail|send|return|include|write)|is a|is the|for your|at|to|as your) /;
+
+/** A piece of text that could be somebody's name. */
+export interface Name {
+  text: string;
+  /** Its letters without the legal form, for finding it elsewhere. */
+  key: string;
+  hasLegalForm: boolean;
+  hasTrade: boolean;
+  /** The share of its words that are the words of any bill, from 0 to 1. */
+  plainness: number;
+  /** It has a word of its own. */
+  distinct: boolean;
+  /** Most of its words start small, as in a sentence. */
+  prose: boolean;
+}
+
+export const isAddress = (folded: string) =>
+  /\d/.test(folded) && (STREET.test(folded) || POSTCODE.test(folded));
+
+/** The distinctive part of each web and mail address in a line. */
+export function hostsIn(folded: string): string[] {
+  if (!/[a-z]\.[a-z]{2}/.test(folded)) return [];
+  const hosts = [...folded.matchAll(HOST)].map(([host]) => host.slice(0, host.indexOf('.')));
+  return hosts.filter((host) => host !== 'www' && !mailHosts.has(skeleton(host)));
+}
+
+/** Also where the spaces between common words were lost. */
+function isCommon(word: string, depth = 0): boolean {
+  if (common.has(word) || (depth > 0 && trades.has(word))) return true;
+  if (word.length < 6 || word.length > 30 || depth > 2) return false;
+  for (let cut = Math.min(12, word.length - 2); cut >= 2; cut--) {
+    if (common.has(word.slice(0, cut)) && isCommon(word.slice(cut), depth + 1)) return true;
+  }
+  return false;
+}
+
+/** The name at the start of a piece of text, without what follows it. */
+export function nameIn(source: string): Name | undefined {
+  const start = source.slice(0, 120).replace(/^[^A-Za-zÀ-ž\d]+/, '');
+  const end = fold(start).search(NAME_END);
+  const words = (end < 0 ? start : start.slice(0, end)).split(/ |(?<=,)/).filter(Boolean);
+  let keys = words.map(skeleton);
+
+  let formAt = keys.findIndex((key, at) => at > 0 && legalForms.has(key));
+  while (formAt > 0 && legalForms.has(keys[formAt + 1] ?? '')) formAt++;
+  // "Company" and "Co" also stand inside names.
+  const goesOn = /^(?:of|de|&)$/i.test(words[formAt + 1] ?? '');
+  if (formAt > 0 && !goesOn) keys = keys.slice(0, formAt + 1);
+  if (keys.length > 1 && titles.has(keys.at(-1) ?? '')) {
+    while (keys.length > 1 && isCommon(keys.at(-1) ?? '')) keys.pop();
+    if (keys[0] === 'your') [keys, words[0]] = [['', ...keys.slice(1)], ''];
+  }
+  const kept = words.slice(0, keys.length).filter(Boolean);
+  const text = kept.join(' ').replace(formAt > 0 ? /[^A-Za-zÀ-ž\d.)]+$/ : /[^A-Za-zÀ-ž\d)+]+$/, '');
+  const own = keys.filter((key, at) => key && !(at > 0 && legalForms.has(key)));
+  const key = own.join('');
+  const digits = text.replace(/\D/g, '').length;
+  if (key.length < 2 || digits > 2 || /^\d+ |@|\.[a-z]{2,3}\/|^www|^http/i.test(text)) return undefined;
+
+  const plain = own.filter((word) => !trades.has(word) && isCommon(word)).length;
+  const traded = own.filter((word) => trades.has(word)).length;
+  return {
+    text,
+    key,
+    hasLegalForm: formAt > 0,
+    hasTrade: traded > 0,
+    plainness: plain / own.length,
+    distinct: own.some((word) => word.length > 1 && !trades.has(word) && !isCommon(word)),
+    prose:
+      kept.length > 7 ||
+      (kept.length > 1 && kept.filter((word) => /^[a-z]/.test(word)).length * 2 >= kept.length && formAt < 0),
+  };
+}
+
+/** As the user would type it: not in capitals, but for initials, and short enough for a bill's name. */
+export function tidyName(text: string): string {
+  const soften = (word: string) => {
+    const initials =
+      word.length <= 3
+        ? !common.has(skeleton(word)) && !/^(?:LTD|INC|CO|GAS)$/.test(word)
+        : !/[AEIOUY]/.test(word);
+    return initials ? word : word.charAt(0) + word.slice(1).toLowerCase();
+  };
+  const shouted = text === text.toUpperCase() && text.length > 5;
+  const cased = shouted
+    ? text
+        .replace(/[A-ZÀ-Þ][A-ZÀ-Þ'’]+/g, soften)
+        .replace('Gmbh', 'GmbH')
+        .replace('GMBH', 'GmbH')
+    : text;
+  if (cased.length <= MAX_NAME_LENGTH) return cased;
+  const cut = cased.lastIndexOf(' ', MAX_NAME_LENGTH);
+  return cased.slice(0, cut > 0 ? cut : MAX_NAME_LENGTH).replace(/[ ,&-]+$/, '');
+}
