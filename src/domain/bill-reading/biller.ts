@@ -2,7 +2,7 @@ import { rightOf, union } from './layout/boxes';
 import { beside, type Cell, type Sheet, stacked } from './layout/sheet';
 import { fieldOf, LEGIBLE } from './ranking';
 import type { Field } from './reading';
-import { skeleton } from './text/fold';
+import { oneSlipApart, skeleton } from './text/fold';
 import { hostsIn, isAddress, type Name, nameIn, tidyName } from './text/names';
 import type { Role } from './text/phrases';
 
@@ -24,8 +24,9 @@ const INTRODUCTIONS: Record<Introduction, number> = {
 };
 const HOST_ALONE = 3.2;
 const LOWEST_SCORE = 1;
-const SURE_SCORE = 7.5;
+const SURE_SCORE = 6;
 const SURE_LEAD = 2.5;
+const CLEARLY_LEGIBLE = 0.9;
 const SHORTLIST = 30;
 
 const hasValue = (cell?: Cell) => !!cell && (cell.dates.length > 0 || cell.figures.some((it) => it.hasCents));
@@ -36,9 +37,16 @@ function introductionIn(cell: Cell): { as: Introduction; rest: string } | undefi
     const rest = cell.text.slice(end).replace(/^[ :.,©-]*(?:20\d\d )?/, '');
     if (role === 'payee' || role === 'thanks' || role === 'bank') return { as: role, rest };
     if (start > 1) continue;
+    if (rest && /^[a-z]/i.test(cell.text.slice(end))) continue;
     if (!rest || /^ ?[:.]/.test(cell.text.slice(end))) return { as: role, rest };
     // Without a colon, "Customer service" and "From 1 May" introduce nobody.
-    if (nameIn(rest)?.plainness === 0 && !/^(?:van|an)\b/.test(cell.folded)) return { as: role, rest };
+    const name = nameIn(rest);
+    if (
+      name &&
+      (name.plainness === 0 || (name.hasLegalForm && name.distinct && role === 'sender')) &&
+      !/^(?:van|an)\b/.test(cell.folded)
+    )
+      return { as: role, rest };
   }
   const copyright = /© ?(?:20\d\d,? )?(.+)/.exec(cell.text)?.[1];
   return copyright ? { as: 'thanks', rest: copyright } : undefined;
@@ -99,7 +107,9 @@ function wordScore({ name }: Mention): number {
       : name.hasLegalForm
         ? 1.5
         : 4;
-  return kind - plain - (name.prose ? 4 : 0) - (name.key.length < 3 ? 2.5 : 0);
+  return (
+    kind - plain - (name.isPerson && !kind ? 2.5 : 0) - (name.prose ? 4 : 0) - (name.key.length < 3 ? 2.5 : 0)
+  );
 }
 
 /** How much its place on the page looks like the sender's. */
@@ -109,7 +119,7 @@ function placeScore(sheet: Sheet, { name, cell, as }: Mention): number {
   const rest = cell.folded.slice(name.text.length);
   const below = stacked(sheet, cell, 1, 1.6);
   const addressed = isAddress(rest) || (!!below && isAddress(below.folded));
-  let score = Math.max(0, 3 - 14 * depth) + size * (depth < 0.25 ? 1 : 0.4) + (addressed ? 1.2 : 0);
+  let score = Math.max(0, 3 - 14 * depth) + size * (depth < 0.25 ? 1 : 0.4) + (addressed ? 1.8 : 0);
   if (as) return score + INTRODUCTIONS[as];
   if (rest.startsWith(':') || (!name.hasLegalForm && /^ ?#?\d+$/.test(rest))) score -= 3;
   if (!name.hasLegalForm && isAddress(cell.folded.slice(0, name.text.length + 8))) score -= 3;
@@ -123,7 +133,7 @@ function related(a: string, b: string): boolean {
   return (
     short === long ||
     (short.length >= 3 && long.startsWith(short)) ||
-    (short.length >= 5 && long.includes(short))
+    (short.length >= 5 && (long.includes(short) || oneSlipApart(a, b)))
   );
 }
 
@@ -162,7 +172,7 @@ export function readBiller(sheet: Sheet): Field<string> {
         );
       const isCustomer = !as && customers.some((it) => it.name.key === name.key);
       const support = Math.min(2.4, 0.9 * Math.max(0, repeats)) + (hosted ? 3.5 : 0) + (echoed ? 1 : 0);
-      return { ...mention, score: mention.score + support - (isCustomer ? 6 : 0), confirmed: support > 0 };
+      return { ...mention, score: mention.score + support - (isCustomer ? 6 : 0), support };
     })
     .filter(({ score }) => score >= LOWEST_SCORE)
     .sort((a, b) => b.score - a.score);
@@ -184,12 +194,19 @@ export function readBiller(sheet: Sheet): Field<string> {
       name.key.includes(best.name.key) &&
       (name.hasLegalForm || name.hasTrade || name.key.length - best.name.key.length <= 2) &&
       name.plainness <= 0.34 &&
-      score >= best.score - 3,
+      (score >= best.score - 3 || (name.hasLegalForm && score >= SURE_SCORE)),
   );
-  const { name, cell } = fuller ?? best;
+  const respelled = ranked.find(
+    (it) => it.support > best.support && it.name.key.length >= 5 && oneSlipApart(it.name.key, best.name.key),
+  );
+  const { name, cell } = fuller ?? respelled ?? best;
   const rival = ranked.find((it) => !related(it.name.key, best.name.key));
   const clear = best.score >= SURE_SCORE && best.score - (rival?.score ?? 0) >= SURE_LEAD;
-  const legible = cell.confidence >= LEGIBLE && (best.confirmed || name.hasLegalForm || name.hasTrade);
+  // No dictionary checks a name, so one that is printed once has to be read very clearly.
+  const legible =
+    best.support > 0
+      ? cell.confidence >= LEGIBLE
+      : cell.confidence >= CLEARLY_LEGIBLE && (name.hasLegalForm || name.hasTrade);
   const others = chips.filter(({ value }) => skeleton(value) !== skeleton(name.text));
   return fieldOf(tidyName(name.text), clear && legible, others);
 }

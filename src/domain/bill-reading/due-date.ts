@@ -92,8 +92,9 @@ export function readDueDate(sheet: Sheet, dayOrder: DayOrder, today: Day, next?:
       ...printedCandidates(dates, order, issued, today),
       ...datesFromTerms(sheet, issued ?? today),
     ];
-    const ranked = rank(candidates).filter(({ score }) => score >= LOWEST_SCORE);
-    const due = ranked[0]?.value;
+    const all = rank(candidates);
+    const ranked = all.filter(({ score }) => score >= LOWEST_SCORE);
+    const due = all[0]?.value;
     const likely = issued !== undefined && soonAfter(today + 3, issued) && soonAfter(due ?? issued, issued);
     return { order, ranked, likely };
   };

@@ -3,13 +3,20 @@ import { countOf } from '../calendar/day-format';
 import { beside, type Cell, says, type Sheet, stacked } from './layout/sheet';
 import type { Candidate } from './ranking';
 import { wordsOf } from './text/fold';
-import { DAYS } from './vocabulary/date-labels';
+import { DAYS, NUMBER_WORDS, WEEKS } from './vocabulary/date-labels';
 
 const LONGEST_TERM = 120;
-const NUMBER_OF_DAYS = new RegExp(
-  `(?<![\\d.,+-])(\\d{1,3})\\)?[ -]?(?:${wordsOf(DAYS).join('|')}|j\\b)`,
+const anyOf = (list: string) => wordsOf(list).join('|');
+const SPELLED = new Map(
+  Object.entries(NUMBER_WORDS).flatMap(([number, words]) =>
+    wordsOf(words).map((word) => [word, Number(number)]),
+  ),
+);
+const LENGTH = new RegExp(
+  `(?:(?<![\\d.,+-])(\\d{1,3})|\\b(${[...SPELLED.keys()].join('|')}))\\)?[ -]?(?:calendar )?(?:${anyOf(DAYS)}|j\\b|(${anyOf(WEEKS)}))`,
   'g',
 );
+const HAS_LENGTH = new RegExp(`${anyOf(DAYS)}|${anyOf(WEEKS)}|\\d ?j|net`);
 const NET_DAYS = /(?:(?<![a-z])|terms?)net[ -]?(\d{1,3})(?![\d%]|[.,]\d)/g;
 const DAY_OF_MONTH = /(?<![\d.,])(\d\d?)(?:st|nd|rd|th|er|e|\.)? (?:day )?(?=of|de|van|jeden|eines)/;
 
@@ -32,24 +39,31 @@ function nextMonthly(date: number, from: Day): Day {
   return day >= from ? day : clampedDay(year, month + 1, date);
 }
 
+/** Every number of days in a line. */
+function lengthsIn({ folded }: Cell): number[] {
+  if (!HAS_LENGTH.test(folded)) return [];
+  const net = [...folded.matchAll(NET_DAYS)].map(([, days]) => Number(days));
+  const others = [...folded.matchAll(LENGTH)].map(
+    ([, digits, word = '', weeks]) => (SPELLED.get(word) ?? Number(digits)) * (weeks ? 7 : 1),
+  );
+  return [...net, ...others].filter((days) => days <= LONGEST_TERM);
+}
+
 /** The due dates that payment terms imply, such as "Net 30" or "Due on receipt", counted from `issued`. */
 export function datesFromTerms(sheet: Sheet, issued: Day): Candidate<Day>[] {
   return sheet.cells.flatMap((cell) => {
-    if (/\d/.test(cell.folded)) {
-      const net = [...cell.folded.matchAll(NET_DAYS)];
-      const counts = [...net, ...cell.folded.matchAll(NUMBER_OF_DAYS)].map((match) => Number(match[1]));
+    const lengths = lengthsIn(cell);
+    if (lengths.length > 0 && aboutPaying(sheet, cell)) {
       // Of two terms, the shorter earns a discount and the longer is the limit.
-      const days = Math.max(...counts);
-      if (days >= 0 && days <= LONGEST_TERM && aboutPaying(sheet, cell)) {
-        const value = says(cell, 'endOfMonth') ? endOfMonth(issued + days) : issued + days;
-        const early = counts.length === 1 && cell.phrases.date.some(({ role }) => role === 'other');
-        const score = (says(cell, 'terms') ? 5 : 4.5) - (early ? 1.5 : 0);
-        return { value, label: `${countOf(days, 'day')} to pay`, score };
-      }
-      const date = says(cell, 'everyMonth') ? Number(DAY_OF_MONTH.exec(cell.folded)?.[1]) : 0;
-      if (date >= 1 && date <= 31 && aboutPaying(sheet, cell)) {
-        return { value: nextMonthly(date, issued), label: 'Each month', score: 3.8 };
-      }
+      const days = Math.max(...lengths);
+      const value = says(cell, 'endOfMonth') ? endOfMonth(issued + days) : issued + days;
+      const early = lengths.length === 1 && cell.phrases.date.some(({ role }) => role === 'other');
+      const score = (says(cell, 'terms') ? 5 : 4.5) - (early ? 1.5 : 0);
+      return { value, label: `${countOf(days, 'day')} to pay`, score };
+    }
+    const date = says(cell, 'everyMonth') ? Number(DAY_OF_MONTH.exec(cell.folded)?.[1]) : 0;
+    if (date >= 1 && date <= 31 && aboutPaying(sheet, cell)) {
+      return { value: nextMonthly(date, issued), label: 'Each month', score: 3.8 };
     }
     return says(cell, 'onReceipt') ? { value: issued, label: 'On receipt', score: 3.6 } : [];
   });

@@ -25,6 +25,8 @@ type Group<Kind extends string> = Phrase<Kind> & { inclusive: boolean };
 
 const MOST_LETTERS_BETWEEN = 14;
 const LONGEST_HEADING = 32;
+/** A currency or an aside under a label. */
+const FOOTNOTE = /^(?:USD|GBP|EUR|CAD|AUD|NZD|\(.*\)|[Ii]ncl?\b.*)$/;
 
 export const countLetters = (folded: string) => folded.replace(/[^a-z]+/g, '').length;
 export const endsSentence = (folded: string) => /[a-z\d]{4}[.!?] [a-z]|;/.test(folded);
@@ -104,7 +106,8 @@ export function findLabels<T extends Valued>(
     const [only, second] = group(folded, phrases, [], meanings);
     const qualifies =
       only && only.start < seam && only.end > seam && meanings[only.role].rank === RANK.overriding;
-    if (second || !(crosses || qualifies)) return;
+    const trails = only && only.start < seam && FOOTNOTE.test(lower.text);
+    if (second || !(crosses || qualifies || trails)) return;
     joined.add(upper).add(lower);
     labels.delete(upper);
     const span = { ...spanOf(lower, { start: 0, end: lower.text.length }), ...union(upper, lower) };

@@ -66,7 +66,7 @@ function inColumn(label: Span, value: Span, around: Cell[]): Placing {
   for (const cell of around) {
     if (cell.index <= upper.cell.index || cell.index >= lower.cell.index) continue;
     const inTheWay = overlap(cell, value) > 0 && rowOffset(cell, upper) > 0.5 && rowOffset(cell, lower) > 0.5;
-    if (inTheWay) fit *= /\d/.test(cell.text) ? 0.65 : 0.85;
+    if (inTheWay) fit *= /\d/.test(cell.text) ? 0.65 : 0.8;
   }
   return [below ? 'below' : 'above', fit];
 }
@@ -91,11 +91,14 @@ export function pairUp<Kind extends string, Value extends Span>(
     const others = [...own, ...(valuesIn.get(home) ?? [])];
     for (const label of own) {
       const endsLine = others.every((other) => other.start <= label.start);
+      const spokenFor = valuesIn
+        .get(home)
+        ?.some((value) => suits(label, value) * inLine(label, value, others)[1] > 0.7);
       const place = (value: Value): Placing => {
         if (value.cell === home) return inLine(label, value, others);
         const level = value.cell.x > home.x + home.width / 2 && rowOffset(label, value) < 1.2;
         const along = level && endsLine ? inRow(sheet, label, value, row) : 0;
-        const stack = rowOffset(label, value) < 0.5 ? undefined : inColumn(label, value, around);
+        const stack = spokenFor || rowOffset(label, value) < 0.5 ? undefined : inColumn(label, value, around);
         const [side, fit]: Placing = stack && stack[1] > along ? stack : ['right', along];
         // Words in front of the value are likely its own label.
         return [

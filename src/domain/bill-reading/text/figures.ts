@@ -45,7 +45,7 @@ export function findFigures(folded: string): Figure[] {
     const reading = parseAmount(`${whole}.${fraction ?? '00'}`, '.');
     if (!('cents' in reading)) continue;
 
-    const bracketed = !!fraction && /^\([$£€ ]*$/.test(folded.slice(0, start)) && /^[ €]*\)/.test(after);
+    const bracketed = !!fraction && /\([$£€ ]*$/.test(before) && /^[ €]*\)$/.test(after);
     const isCredit = bracketed || MINUS_BEFORE.test(before) || CREDIT_AFTER.test(after);
     const cents = isCredit ? 0 - reading.cents : reading.cents;
     figures.push({ start, end, cents, hasCents: !!fraction, hasCurrency });

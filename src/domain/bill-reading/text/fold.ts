@@ -14,3 +14,10 @@ export function skeleton(text: string): string {
 }
 
 export const wordsOf = (list: string) => list.trim().split(/\s+/);
+
+/** Equal, or but for one letter that is wrong, added or missing. */
+export function oneSlipApart(a: string, b: string): boolean {
+  let same = 0;
+  while (same < a.length && a[same] === b[same]) same++;
+  return a.slice(same + Number(a.length >= b.length)) === b.slice(same + Number(b.length >= a.length));
+}

@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '../../records';
-import { COMMON_WORDS, LEGAL_FORMS, MAIL_HOSTS, STREETS, TITLES, TRADES } from '../vocabulary/names';
+import { COMMON_WORDS, LEGAL_FORMS, MAIL_HOSTS, PERSONS, STREETS, TITLES, TRADES } from '../vocabulary/names';
 import { fold, skeleton, wordsOf } from './fold';
 
 const setOf = (list: string) => new Set(wordsOf(list).map(skeleton));
@@ -7,6 +7,7 @@ const legalForms = setOf(LEGAL_FORMS);
 const trades = setOf(TRADES);
 const titles = setOf(TITLES);
 const common = setOf(`${COMMON_WORDS} ${TITLES}`);
+const persons = setOf(PERSONS);
 const mailHosts = setOf(MAIL_HOSTS);
 
 const STREET = new RegExp(
@@ -14,11 +15,15 @@ const STREET = new RegExp(
 );
 const POSTCODE =
   /(?<!\d)\d{5}(?:-\d{4})?(?!\d)|\b[a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2}\b|\b\d{4} ?[a-z]{2}\b|\b[a-z]\d[a-z] ?\d[a-z]\d\b/;
+const TOWN_AND_STATE = /^[A-Za-z. ]{2,22}[, ] ?[A-Z]{2},? ?\d{5}/;
 const HOST =
   /(?:[a-z\d-]{2,40}\.)(?:co\.|org\.|gov\.|com\.|net\.)?(?:com|net|org|gov|edu|coop|io|info|biz|us|uk|ca|au|nz|ie|in|de|at|ch|fr|be|nl|es|mx|eu)(?![a-z])/g;
+/** For names whose spaces were lost. */
+const ENDS_IN_TRADE = new RegExp(`..(?:${[...trades].filter((word) => word.length >= 5).join('|')})$`);
+const JOINED_LEGAL_FORM = /.{3}(?:LLC|Ltd|LTD|Inc|INC|GmbH|GMBH|SARL|B\.V)\.?$/;
 /** Where a name ends and an address, a number or a slogan starts. */
 const NAME_END =
-  / [-–—|•·/] |[|•·:;!?]|[, -] ?(?=\d{2}|\d |#|\(\d|p\.? ?o\.? ?box|www\.|https?)|, (?=.*\d)| (?:and (?:mail|send|return|include|write)|is a|is the|for your|at|to|as your) /;
+  / [-–—|•·/] |[|•·:;!?<]|(?<=gmbh|ltd|llc|inc|sarl)\.?-|(?<=[a-z]{6})\. |[, -] ?(?!\d\d? [a-z ]+ (?:llc|ltd|inc)\.?$)(?=\d{2}|\d |#|\(\d|p\.? ?o\.? ?box|www\.|https?)|, (?=.*\d)| (?:and (?:mail|send|return|include|write)|is a|is the|for your|at|to|as your) /;
 
 /** A piece of text that could be somebody's name. */
 export interface Name {
@@ -31,6 +36,7 @@ export interface Name {
   plainness: number;
   /** It has a word of its own. */
   distinct: boolean;
+  isPerson: boolean;
   /** Most of its words start small, as in a sentence. */
   prose: boolean;
 }
@@ -57,7 +63,11 @@ function isCommon(word: string, depth = 0): boolean {
 
 /** The name at the start of a piece of text, without what follows it. */
 export function nameIn(source: string): Name | undefined {
-  const start = source.slice(0, 120).replace(/^[^A-Za-zÀ-ž\d]+/, '');
+  const start = source
+    .slice(0, 120)
+    .replace(/^[^A-Za-zÀ-ž\d]+/, '')
+    .replace(/ L[il1]d(?=\.?$)/, ' Ltd');
+  if (TOWN_AND_STATE.test(start)) return undefined;
   const end = fold(start).search(NAME_END);
   const words = (end < 0 ? start : start.slice(0, end)).split(/ |(?<=,)/).filter(Boolean);
   let keys = words.map(skeleton);
@@ -76,15 +86,23 @@ export function nameIn(source: string): Name | undefined {
   const own = keys.filter((key, at) => key && !(at > 0 && legalForms.has(key)));
   const key = own.join('');
   const digits = text.replace(/\D/g, '').length;
-  if (key.length < 2 || digits > 2 || /^\d+ |@|\.[a-z]{2,3}\/|^www|^http/i.test(text)) return undefined;
+  if (
+    key.length < 2 ||
+    digits > 2 ||
+    /[a-z]\d\d?$/.test(text) ||
+    /^[a-z.-]+\.[a-z]{2,3}$/.test(text) ||
+    /^\d+ |@|\.[a-z]{2,3}\/|^www|^http/i.test(text)
+  )
+    return undefined;
 
   const plain = own.filter((word) => !trades.has(word) && isCommon(word)).length;
   const traded = own.filter((word) => trades.has(word)).length;
   return {
     text,
     key,
-    hasLegalForm: formAt > 0,
-    hasTrade: traded > 0,
+    hasLegalForm: formAt > 0 || JOINED_LEGAL_FORM.test(text),
+    hasTrade: traded > 0 || ENDS_IN_TRADE.test(key),
+    isPerson: own.length <= 4 && own.some((word) => persons.has(word)),
     plainness: plain / own.length,
     distinct: own.some((word) => word.length > 1 && !trades.has(word) && !isCommon(word)),
     prose:
@@ -95,7 +113,8 @@ export function nameIn(source: string): Name | undefined {
 
 /** As the user would type it: not in capitals, but for initials, and short enough for a bill's name. */
 export function tidyName(text: string): string {
-  const soften = (word: string) => {
+  const soften = (word: string, at: number) => {
+    if (at > 0 && /^(?:OF|AND|THE|DE|DU|DEL)$/.test(word)) return word.toLowerCase();
     const initials =
       word.length <= 3
         ? !common.has(skeleton(word)) && !/^(?:LTD|INC|CO|GAS)$/.test(word)

@@ -2,7 +2,7 @@ import { AMOUNT_LABELS } from '../vocabulary/amount-labels';
 import { DATE_LABELS } from '../vocabulary/date-labels';
 import { NAME_LABELS } from '../vocabulary/names';
 import { NOTICES } from '../vocabulary/notices';
-import { skeleton } from './fold';
+import { oneSlipApart, skeleton } from './fold';
 
 const VOCABULARY = { amount: AMOUNT_LABELS, date: DATE_LABELS, name: NAME_LABELS, notice: NOTICES };
 
@@ -71,12 +71,6 @@ function spell(text: string, folded: string) {
   }
   edges[letters.length] = true;
   return { letters, places, edges };
-}
-
-function oneSlipApart(a: string, b: string): boolean {
-  let same = 0;
-  while (same < a.length && a[same] === b[same]) same++;
-  return a.slice(same + Number(a.length >= b.length)) === b.slice(same + Number(b.length >= a.length));
 }
 
 /** The vocabulary's phrases in a line, in order. Within a topic they never overlap. */

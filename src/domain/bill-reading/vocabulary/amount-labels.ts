@@ -4,14 +4,14 @@
  */
 export const AMOUNT_LABELS = {
   due: `amount due, total due, balance due, total amount due, total balance due, payment due, total payment due,
-    amount now due, total now due, now due, due now, amount payable, total payable, balance payable, due payable,
+    amount now due, total now due, now due, due now, amount payable, total payable, balance payable,
     net payable, net amount due, net amount payable, net due, sum due, sum payable, amount to pay, total to pay,
     balance to pay, left to pay, to pay now, amount to be paid, total to be paid, please pay, pay this amount,
     pay now amount, amount owed, amount owing, total owed, total owing, balance owing, balance owed, you owe,
-    what do i owe, you need to pay, what you pay, you pay, amount outstanding, total outstanding, due this month,
+    i owe, you need to pay, what you pay, you pay, amount outstanding, total outstanding, due this month,
     due this period, total charges due, amount you owe, patient responsibility, your responsibility,
     patient balance, patient portion, your portion, your share, premium due, rent due, total tax due,
-    total taxes due, payment amount, please remit, payment required, your bill is, your bill comes to,
+    total taxes due, payment amount, please remit, payment required, bill is, bill comes to,
     on time amount, payable amount, due amount, renewal premium, renewal price,
 
     total a pagar, importe a pagar, cantidad a pagar, monto a pagar, saldo a pagar, valor a pagar, neto a pagar,
@@ -79,9 +79,10 @@ export const AMOUNT_LABELS = {
     total for the year, annual charge, charge for the year, jahresbeitrag, prime annuelle, prima anual,
     jaarpremie`,
 
-  owing: `due, to pay, payable, owing, owed, pay, pague, payez, fallig, verschuldigd`,
-  total: `total, totals, balance, saldo, solde, ttc, summe, gesamt, brutto, totaal`,
-  amount: `amount, charges, premium, rent, payment of, bill for, importe, monto, montant, betrag, beitrag, miete,
+  owing: `due, to pay, payable, owing, owed, fallig, verschuldigd`,
+  remainder: `balance, saldo, solde`,
+  total: `total, totals, ttc, summe, gesamt, brutto, totaal`,
+  amount: `amount, pay, pague, payez, charges, premium, rent, payment of, bill for, bill of, invoice for, importe, monto, montant, betrag, beitrag, miete,
     loyer, bedrag, huur, premie`,
 
   minimum: `minimum, min payment, min due, min amount, minimo, minimal, mindestbetrag, mindestzahlung,
@@ -90,7 +91,8 @@ export const AMOUNT_LABELS = {
   late: `after, if late, late amount, late payment amount, with penalty, with late, gross amount due, despues,
     con recargo, apres, nach dem, nach falligkeit, na vervaldatum`,
 
-  previous: `previous, prior, last, opening, forward, brought forward, past due, overdue, arrears, anterior,
+  previous: `previous, prior, last, opening, forward, brought forward, past due, past due amount, total past due, overdue,
+    overdue amount, arrears, anterior,
     vencido, ultima factura, precedent, precedente, ancien, derniere facture, vorheriger, alter saldo, vormonat,
     letzte, letzten, vorig, vorige`,
 

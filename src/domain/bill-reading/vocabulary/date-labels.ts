@@ -3,7 +3,7 @@ export const DATE_LABELS = {
   due: `due date, date due, due by, due on, due before, due on or before, payment due, payment due date, pay by,
     pay by date, pay before, pay on or before, please pay by, payable by, payable on, payable before,
     payable on or before, payable until, paid by, to be paid by, to be paid on, received by, reach us by,
-    reach your account by, to reach us, payment by, payment deadline, pay until, remit by, remit until,
+    reach your account by, to reach us, payment by, payment deadline, pay until, remit by,
     no later than, not later than, last day to pay, last date for payment, last date of payment, pay online by,
     next payment, next payment due, next payment date, first instalment, first installment, next instalment,
     next installment, due as of, when to pay, settle by, must be received, when is it due,
@@ -48,7 +48,7 @@ export const DATE_LABELS = {
   payment: `payment date, renewal date, renews on, fecha de pago, date de paiement, date de reglement,
     zahlungsdatum, betaaldatum`,
 
-  owing: `due, payable, deadline, on or before, please pay, fallig, zahlbar, bis zum, uberweisen, antes del,
+  owing: `due, payable, deadline, on or before, please pay, please remit, fallig, zahlbar, bis zum, uberweisen, antes del,
     over te maken, te betalen, te voldoen`,
 
   issued: `invoice date, date of invoice, bill date, billing date, date of bill, statement date, issue date,
@@ -70,7 +70,9 @@ export const DATE_LABELS = {
     lieferdatum, bestelldatum, leistungszeitraum, ablesung, leverdatum, besteldatum, orderdatum`,
 
   /** Never the due date, whatever stands beside it. */
-  other: `previous, last payment, last bill, last statement, was due, was collected, was taken, next bill,
+  other: `previous, last payment, last payment date, last bill, last bill date, last statement,
+    last statement date, was due, was collected, was taken, next bill, next bill date, next billing date,
+    next statement date,
     next statement, next meter, next read, next reading, next scheduled, next invoice, disconnection, shut off,
     offer, discount, early payment, contract ends, tariff ends, plan ends,
 
@@ -98,5 +100,16 @@ export const MONTHS = [
   'december dec diciembre dic decembre dezember dez',
 ];
 
-/** Words that follow a number of days. */
+/** How payment terms give their length. */
 export const DAYS = 'days day dias jours jrs tagen tage dagen';
+export const WEEKS = 'weeks week semanas semaines wochen weken';
+export const NUMBER_WORDS: Record<number, string> = {
+  1: 'one una une einer',
+  2: 'two dos deux zwei twee',
+  7: 'seven siete sieben zeven',
+  10: 'ten diez dix zehn tien',
+  14: 'fourteen catorce quatorze vierzehn veertien',
+  15: 'fifteen quince quinze',
+  30: 'thirty treinta trente dreisig dertig',
+  60: 'sixty sesenta soixante',
+};

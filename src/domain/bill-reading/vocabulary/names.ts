@@ -7,7 +7,8 @@ export const NAME_LABELS = {
     begunstigde`,
 
   /** Counts only at the start of a line. */
-  sender: `from, bill from, billed from, invoice from, billed by, issued by, sold by, seller, supplier, vendor,
+  sender: `from, bill from, billed from, invoice from, receipt from, statement from,
+    billed by, issued by, sold by, seller, supplier, vendor,
     provider, biller, landlord, insurer, creditor, sender, company name, service provider,
     emisor, proveedor, vendedor, emetteur, fournisseur, vendeur, bailleur, absender, verkaufer, lieferant,
     rechnungssteller, vermieter, van, afzender, leverancier, verhuurder`,
@@ -71,7 +72,7 @@ export const COMMON_WORDS = `a about account accounts activity actual additional
   rental reprint residential return sale sales sample save schedule see service services ship shipping sign
   signature sincerely slip specimen standard status stub subject subtotal summary supply support tariff tax taxes
   team tel telephone term terms thank thanks that the this time to today total transaction transactions type unit
-  units up us usage use used vat view visit way ways we web website welcome what when will with year you your yours
+  units up us usage use used vat view visa mastercard visit way ways we web website welcome what when will with year you your yours
 
   al atencion cantidad cliente clientes codigo con concepto consumo contrato cuenta datos de del descripcion
   detalle direccion el electricidad electronica emision en es facturacion fecha forma gracias importe informacion
@@ -93,10 +94,21 @@ export const COMMON_WORDS = `a about account accounts activity actual additional
   wednesday thursday friday saturday sunday united states kingdom usa uk england canada australia france
   germany deutschland espana spain nederland netherlands india ireland`;
 
+/** A person named on a bill is mostly its customer. */
+export const PERSONS = `aaron adam alan albert alex alice amanda amy andrea andrew angela ann anna anne anthony ashley
+  barbara ben betty bob brian carol catherine charles chris christopher daniel david deborah donald donna edward
+  elizabeth emily emma eric frank gary george helen henry jack james jane janet jason jean jeff jennifer jessica
+  jim joe john jonathan joseph joshua julie karen kate kenneth kevin laura linda lisa margaret maria mark mary
+  matthew melissa michael michelle mike nancy nicole oliver patricia patrick paul peter rachel rebecca richard
+  robert ryan sam samuel sandra sarah scott sharon sophie stephen steve steven susan thomas tim tom william
+  ana antonio carlos carmen francisco javier jose juan luis manuel miguel pedro alain claire jacques marie michel
+  nathalie nicolas philippe pierre andreas erika hans jurgen klaus max petra sabine stefan ursula wolfgang jan
+  kees piet willem doe bloggs mustermann musterfrau dupont occupant occupier`;
+
 export const STREETS = `street st road rd avenue ave lane ln drive dr boulevard blvd way court ct place parkway pkwy
   highway hwy suite ste floor apt box calle avenida avda plaza paseo rue chemin cedex strasse str weg platz
   postfach straat laan postbus`;
 
 /** Hosts that say nothing of who sent the bill. */
 export const MAIL_HOSTS = `gmail googlemail yahoo hotmail outlook icloud aol live gmx web email mail example
-  facebook twitter instagram youtube linkedin paypal`;
+  facebook twitter instagram youtube linkedin`;

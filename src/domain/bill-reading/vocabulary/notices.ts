@@ -1,10 +1,10 @@
 /** What a bill says about itself, anywhere on the page. */
 export const NOTICES = {
-  autopay: `autopay is scheduled, auto pay is scheduled, scheduled for autopay, enrolled in autopay,
-    enrolled in auto pay, set up with auto pay, set up for autopay, autopay is on, autopay date, autopay amount,
+  autopay: ` auto pay is scheduled, scheduled for autopay, 
+    enrolled in auto pay,  set up for autopay, autopay is on, autopay date, autopay amount,
     autopay will, you are on autopay, automatic payment will, automatically charged, charged automatically,
     automatically deducted, automatically debited, automatically withdrawn, automatically paid,
-    paid automatically, automated bank payment, will be collected, will be taken, will be debited,
+    paid automatically, automatic bank draft, will be collected, will be taken, will be debited,
     will be deducted, will be withdrawn, will be drafted, to be drafted, to be withdrawn, we will collect,
     we'll collect, we'll take, we will debit, you pay by direct debit, you're paying by direct debit,
     your direct debit, paid by bank draft,
