@@ -21,7 +21,13 @@ export function tilted(page, degrees) {
     const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
     const width = box.width * cos + box.height * Math.abs(sin);
     const height = box.height * cos + box.width * Math.abs(sin);
-    return { text, x: 200 + x * cos - y * sin - width / 2, y: 200 + x * sin + y * cos - height / 2, width, height };
+    return {
+      text,
+      x: 200 + x * cos - y * sin - width / 2,
+      y: 200 + x * sin + y * cos - height / 2,
+      width,
+      height,
+    };
   });
   return { width: page.width + 400, height: page.height + 400, lines };
 }
@@ -41,13 +47,21 @@ export const bills = readdirSync(FOLDER)
   .filter((file) => file.endsWith('.txt'))
   .map((file) => {
     const [head, text] = readFileSync(join(FOLDER, file), 'utf8').split(/^---\r?\n/m);
-    const fields = [...head.matchAll(/^(\w+): (.*)$/gm)].map(([, key, it]) => [key, it === 'null' ? null : it]);
+    const fields = [...head.matchAll(/^(\w+): (.*)$/gm)].map(([, key, it]) => [
+      key,
+      it === 'null' ? null : it,
+    ]);
     const { locale, today, biller, amountCents, dueDate, flags } = Object.fromEntries(fields);
     return {
       name: file.replace('.txt', ''),
       text,
       page: typeset(text),
       context: { locale, today },
-      expected: { biller, amountCents: amountCents && Number(amountCents), dueDate, flags: flags?.split(' ') ?? [] },
+      expected: {
+        biller,
+        amountCents: amountCents && Number(amountCents),
+        dueDate,
+        flags: flags?.split(' ') ?? [],
+      },
     };
   });

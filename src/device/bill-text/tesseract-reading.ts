@@ -1,4 +1,13 @@
-import { type Block, createWorker, type ImageLike, OEM, PSM, type WorkerOptions } from 'tesseract.js';
+import {
+  type Block,
+  createWorker,
+  type ImageLike,
+  type Line,
+  OEM,
+  PSM,
+  type Word,
+  type WorkerOptions,
+} from 'tesseract.js';
 
 import type { Page } from '@/domain/bill-reading/page';
 
@@ -8,21 +17,46 @@ import model from './tesseract-model.json';
 /** Where the worker, the core and the language data are. Any that is left out comes from a CDN in a browser. */
 export type TesseractFiles = Partial<Pick<WorkerOptions, 'workerPath' | 'corePath'>> & { langPath: string };
 
-/** The default mode takes the page for one block of text, and drops large headings. */
-const PARAMETERS = { tessedit_pageseg_mode: PSM.SPARSE_TEXT, user_defined_dpi: '200' };
+const PARAMETERS = {
+  // The default mode takes the page for one block of text, and drops large headings.
+  tessedit_pageseg_mode: PSM.SPARSE_TEXT,
+  // Sauvola's local threshold. The default is one for the whole page, which turns a shadow black.
+  thresholding_method: '2',
+  user_defined_dpi: '200',
+};
+
+/** A gap of this many line heights parts two columns. */
+const COLUMN_GAP = 1.5;
+
+function columnsOf({ words, bbox }: Line): Word[][] {
+  const columns: Word[][] = [];
+  for (const word of words.filter(({ text }) => text.trim() !== '')) {
+    const column = columns.at(-1);
+    const gap = word.bbox.x0 - (column?.at(-1)?.bbox.x1 ?? -Infinity);
+    if (gap > COLUMN_GAP * (bbox.y1 - bbox.y0)) columns.push([word]);
+    else column?.push(word);
+  }
+  return columns;
+}
+
+function lineOf(words: Word[]): Page['lines'][number] {
+  const edges = (side: keyof Word['bbox']) => words.map(({ bbox }) => bbox[side]);
+  const [x, y] = [Math.min(...edges('x0')), Math.min(...edges('y0'))];
+  return {
+    text: words.map(({ text }) => text).join(' '),
+    confidence: words.reduce((sum, { confidence }) => sum + confidence, 0) / words.length / 100,
+    x,
+    y,
+    width: Math.max(...edges('x1')) - x,
+    height: Math.max(...edges('y1')) - y,
+  };
+}
 
 function pageOf(blocks: Block[]): Page {
   const lines = blocks
     .flatMap((block) => block.paragraphs.flatMap((paragraph) => paragraph.lines))
-    .map(({ text, confidence, bbox: { x0, y0, x1, y1 } }) => ({
-      text: text.trim(),
-      confidence: confidence / 100,
-      x: x0,
-      y: y0,
-      width: x1 - x0,
-      height: y1 - y0,
-    }))
-    .filter(({ text }) => text !== '');
+    .flatMap(columnsOf)
+    .map(lineOf);
   // Tesseract does not give the picture's size, so the page ends where its text does.
   return {
     width: Math.max(1, ...lines.map(({ x, width }) => x + width)),
@@ -55,7 +89,8 @@ export function readWithTesseract(
       try {
         if (signal?.aborted) return;
         await worker.setParameters(PARAMETERS);
-        const { data } = await worker.recognize(image, {}, { text: false, blocks: true });
+        // Sparse text is read along level rows only, so a tilted picture is turned first.
+        const { data } = await worker.recognize(image, { rotateAuto: true }, { text: false, blocks: true });
         resolve(pageOf(data.blocks ?? []));
       } finally {
         await worker.terminate();

@@ -105,7 +105,11 @@ function offersOf(sheet: Sheet): Offer[] {
       .filter((figure) => isMoney(figure) || cell.text.length <= 20)
       .map((figure) => ({ ...figure, ...spanOf(cell, figure) })),
   );
-  const labels = findLabels(sheet, 'amount', (cell) => cell.figures.filter(isMoney), MEANINGS);
+  const labels = findLabels(sheet, 'amount', (cell) => cell.figures.filter(isMoney), MEANINGS).filter(
+    // Words such as "tax" and "usage" are all over a bill, and matter only next to a figure.
+    ({ role, cell }) =>
+      role !== 'part' || cell.figures.some(isMoney) || beside(sheet, cell, 1)?.figures.some(isMoney),
+  );
   const dating = new Set(labels.filter(({ cell }) => namesDate(sheet, cell)));
   const pairs = pairUp(sheet, labels, figures, (label, figure) => {
     if (dating.has(label) && Math.abs(figure.y - label.y) > 2.5 * label.height) return 0;
@@ -122,7 +126,7 @@ function offersOf(sheet: Sheet): Offer[] {
     const weight = pair ? weightOf(pair, sheet) * (0.3 + 0.7 * pair.fit) : UNLABELLED;
     // Nothing under "Total" or "Balance" is mostly an empty part of the bill.
     if (figure.cents <= 0 && weight < MEANINGS.total.weight) return [];
-    const prominence = Math.min(1.5, Math.max(0, figure.height / sheet.textHeight - 1.2));
+    const prominence = Math.min(1.5, Math.max(0, figure.cell.size / sheet.textSize - 1.2));
     const score = weight + (weight > 0 ? prominence : 0) - (figure.hasCents ? 0 : 0.7);
     const value = role === 'credit' ? -Math.abs(figure.cents) : figure.cents;
     return { value, label: role ? MEANINGS[role].chip : '', score, role, figure };

@@ -3,7 +3,7 @@ import { beside, type Cell, type Sheet, stacked } from './layout/sheet';
 import { fieldOf, LEGIBLE } from './ranking';
 import type { Field } from './reading';
 import { oneSlipApart, skeleton } from './text/fold';
-import { hostsIn, isAddress, type Name, nameIn, tidyName } from './text/names';
+import { hostsIn, isAddress, type Name, nameIn, onlyEndsName, tidyName } from './text/names';
 import type { Role } from './text/phrases';
 
 type Introduction = Role<'name'>;
@@ -70,11 +70,20 @@ function withNextLine(sheet: Sheet, cell: Cell): Mention | undefined {
   if (!next || /[\d:]/.test(cell.text + next.text) || cell.text.length + next.text.length > 45)
     return undefined;
   const alike = Math.abs(Math.log(next.height / cell.height)) < 0.35;
-  const name = alike ? nameIn(`${cell.text} ${next.text}`) : undefined;
-  const large = cell.height > 1.25 * sheet.textHeight;
-  const endsName = name && (name.hasLegalForm || name.hasTrade) && !nameIn(next.text)?.distinct;
-  if (!name || name.text.length <= cell.text.length || !(large || endsName)) return undefined;
+  const large = cell.size > 1.25 * sheet.textSize;
+  const name = alike && (large || onlyEndsName(next.text)) && nameIn(`${cell.text} ${next.text}`);
+  if (!name || name.text.length <= cell.text.length) return undefined;
   return { name, cell: { ...next, ...union(cell, next), height: cell.height } };
+}
+
+const depthOf = (sheet: Sheet, cell: Cell) => (cell.y - (sheet.cells[0]?.y ?? 0)) / sheet.height;
+
+/** A row of a table, such as a shop on a card statement. */
+function isItem(sheet: Sheet, cell: Cell): boolean {
+  if (cell.size > 1.4 * sheet.textSize) return false;
+  if (hasValue(cell)) return true;
+  if (depthOf(sheet, cell) < 0.2) return false;
+  return hasValue(beside(sheet, cell, -1)) || hasValue(beside(sheet, cell, 1));
 }
 
 function mentionsIn(sheet: Sheet): Mention[] {
@@ -83,6 +92,7 @@ function mentionsIn(sheet: Sheet): Mention[] {
   for (const cell of sheet.cells) {
     if (!/[a-z].?[a-z]/.test(cell.folded)) continue;
     const introduction = introductionIn(cell);
+    if (!introduction && !introduced.has(cell) && isItem(sheet, cell)) continue;
     const name = nameIn(introduction?.rest ?? cell.text);
     if (name) mentions.push({ name, cell, as: introduction?.as });
     if (introduction) {
@@ -114,8 +124,8 @@ function wordScore({ name }: Mention): number {
 
 /** How much its place on the page looks like the sender's. */
 function placeScore(sheet: Sheet, { name, cell, as }: Mention): number {
-  const depth = (cell.y - (sheet.cells[0]?.y ?? 0)) / sheet.height;
-  const size = Math.min(2.5, Math.max(0, 3 * (cell.height / sheet.textHeight - 1.1)));
+  const depth = depthOf(sheet, cell);
+  const size = Math.min(2.5, Math.max(0, 3 * (cell.size / sheet.textSize - 1.1)));
   const rest = cell.folded.slice(name.text.length);
   const below = stacked(sheet, cell, 1, 1.6);
   const addressed = isAddress(rest) || (!!below && isAddress(below.folded));
@@ -123,7 +133,7 @@ function placeScore(sheet: Sheet, { name, cell, as }: Mention): number {
   if (as) return score + INTRODUCTIONS[as];
   if (rest.startsWith(':') || (!name.hasLegalForm && /^ ?#?\d+$/.test(rest))) score -= 3;
   if (!name.hasLegalForm && isAddress(cell.folded.slice(0, name.text.length + 8))) score -= 3;
-  if (size < 1 && (hasValue(cell) || (depth > 0.15 && hasValue(beside(sheet, cell, 1))))) score -= 2.5;
+
   return score - (cell.confidence < LEGIBLE ? 4 * (LEGIBLE - cell.confidence) + 1 : 0);
 }
 
@@ -151,7 +161,7 @@ export function readBiller(sheet: Sheet): Field<string> {
   const hosts = [...new Set(sheet.cells.flatMap((cell) => hostsIn(cell.folded)))].slice(0, SHORTLIST);
   const hostKeys = hosts.map(skeleton);
   const customers = mentions.filter(({ as, name }) => as === 'customer' && name.distinct);
-  const everything = sheet.cells.map((cell) => skeleton(cell.text)).join(' ');
+  const everything = skeleton(sheet.cells.map((cell) => cell.folded).join(' '));
 
   const scored = mentions
     .filter((mention) => mention.as !== 'customer' && wordScore(mention) > -8)
@@ -194,10 +204,13 @@ export function readBiller(sheet: Sheet): Field<string> {
       name.key.includes(best.name.key) &&
       (name.hasLegalForm || name.hasTrade || name.key.length - best.name.key.length <= 2) &&
       name.plainness <= 0.34 &&
-      (score >= best.score - 3 || (name.hasLegalForm && score >= SURE_SCORE)),
+      score >= Math.min(best.score - 3, SURE_SCORE),
   );
   const respelled = ranked.find(
-    (it) => it.support > best.support && it.name.key.length >= 5 && oneSlipApart(it.name.key, best.name.key),
+    (it) =>
+      it.support > best.support &&
+      it.name.key.length >= Math.max(5, best.name.key.length) &&
+      oneSlipApart(it.name.key, best.name.key),
   );
   const { name, cell } = fuller ?? respelled ?? best;
   const rival = ranked.find((it) => !related(it.name.key, best.name.key));

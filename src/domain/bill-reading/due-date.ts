@@ -1,5 +1,5 @@
-import type { Day } from '../calendar/day';
 import { type DayOrder, otherOrder } from './day-order';
+import type { Day } from '../calendar/day';
 import { findLabels, type LabelRole, type Meaning, RANK } from './layout/labels';
 import { pairUp } from './layout/pairing';
 import { type Sheet, type Span, spanOf } from './layout/sheet';
@@ -96,11 +96,11 @@ export function readDueDate(sheet: Sheet, dayOrder: DayOrder, today: Day, next?:
     const ranked = all.filter(({ score }) => score >= LOWEST_SCORE);
     const due = all[0]?.value;
     const likely = issued !== undefined && soonAfter(today + 3, issued) && soonAfter(due ?? issued, issued);
-    return { order, ranked, likely };
+    return { order, issued, ranked, likely };
   };
   let [chosen, other] = [
     read(dayOrder.order),
-    dayOrder.proven ? undefined : read(otherOrder(dayOrder.order)),
+    dayOrder.proven || !dates.some((date) => date.numeric) ? undefined : read(otherOrder(dayOrder.order)),
   ];
   // The bill's own date can show that it is not written as its region would.
   if (other?.likely && !chosen.likely) [chosen, other] = [other, chosen];
@@ -117,5 +117,8 @@ export function readDueDate(sheet: Sheet, dayOrder: DayOrder, today: Day, next?:
   const clear = best.score >= SURE_SCORE && best.score - (second?.score ?? 0) >= SURE_LEAD;
   const legible = (best.date?.cell.confidence ?? 0) >= LEGIBLE || best.places > 1;
   const timely = Math.abs(best.value - today) <= 100;
-  return fieldOf(best.value, clear && settled && legible && timely, [...otherReading, ...chosen.ranked]);
+  return fieldOf(best.value, clear && settled && legible && timely, [
+    ...otherReading,
+    ...chosen.ranked.filter(({ value }) => value >= (chosen.issued ?? value)),
+  ]);
 }

@@ -1,6 +1,6 @@
+import { pageFromText } from './page';
 import { bills, proposal, read, tilted } from '../../../tests/support/bills';
 import { toIso } from '../calendar/day';
-import { pageFromText } from './page';
 
 const retyped = (page, change) => ({
   ...page,

@@ -1,7 +1,7 @@
-import { fold } from '../text/fold';
-import { findPhrases, type Phrase, type Range, type Role } from '../text/phrases';
 import { rowOffset, union } from './boxes';
 import { beside, type Cell, type Sheet, type Span, spanOf, stacked } from './sheet';
+import { fold } from '../text/fold';
+import { findPhrases, type Phrase, type Range, type Role } from '../text/phrases';
 
 /** When phrases stand together, as in "Total VAT" or "Previous amount due", the higher rank names the value. */
 export const RANK = { vague: 0, subject: 1, full: 2, overriding: 3 };

@@ -40,6 +40,14 @@ function inLine(label: Span, value: Span, others: Span[]): Placing {
 
 const wordy = (cell: Cell) => cell.dates.length === 0 && /[a-z]{4}/.test(cell.folded);
 
+/** A quick test that rules out most values. */
+function inSight(label: Span, value: Span): boolean {
+  const reach = label.cell.height + value.height;
+  const rise = Math.abs(value.y - label.y);
+  if (rise < 1.5 * reach) return true;
+  return rise < 5 * reach && value.x < rightOf(label) + 1.5 * reach && rightOf(value) > label.x - 1.5 * reach;
+}
+
 function inRow(sheet: Sheet, label: Span, value: Span, around: Cell[]): number {
   const distance = (value.x - rightOf(label)) / sheet.width;
   // Paper curls, so a row drifts more the longer it is.
@@ -86,7 +94,8 @@ export function pairUp<Kind extends string, Value extends Span>(
   const options: Pair<Kind, Value>[] = [];
   for (const [home, own] of byCell(labels)) {
     const around = nearby(sheet, home);
-    const inReach = around.flatMap((cell) => valuesIn.get(cell) ?? []);
+    const inReach: Value[] = [];
+    for (const cell of around) valuesIn.get(cell)?.forEach((value) => inReach.push(value));
     const row = around.filter((cell) => Math.abs(cell.y - home.y) < 3 * home.height);
     const others = [...own, ...(valuesIn.get(home) ?? [])];
     for (const label of own) {
@@ -107,6 +116,7 @@ export function pairUp<Kind extends string, Value extends Span>(
         ];
       };
       for (const value of inReach) {
+        if (value.cell !== home && !inSight(label, value)) continue;
         const [side, placed] = place(value);
         const fit = placed >= POOREST_FIT ? placed * suits(label, value) : 0;
         if (fit >= POOREST_FIT) options.push({ label, value, side, fit });

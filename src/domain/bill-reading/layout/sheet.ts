@@ -1,17 +1,19 @@
 import type { Day } from '../../calendar/day';
 import { type Box, type Line, MAX_LINE_LENGTH, MAX_LINES, type Page } from '../page';
+import { bottomOf, overlap, rightOf, rowOffset } from './boxes';
+import { median, straighten } from './straighten';
 import { blank, findDates, type PrintedDate } from '../text/dates';
 import { mendDigits } from '../text/digits';
 import { type Figure, findFigures } from '../text/figures';
 import { fold } from '../text/fold';
 import { findPhrases, type Phrases, type Range, type Role } from '../text/phrases';
-import { bottomOf, overlap, rightOf, rowOffset } from './boxes';
-import { median, straighten } from './straighten';
 
 /** A line, with all that was found in it. */
 export interface Cell extends Box {
   /** Its place in the sheet, from the top down. */
   index: number;
+  /** The size of its print. A box can be much taller, on a slope or around a smudge. */
+  size: number;
   text: string;
   folded: string;
   confidence: number;
@@ -28,8 +30,8 @@ export interface Span extends Range, Box {
 export interface Sheet {
   width: number;
   height: number;
-  /** The height of ordinary text. */
-  textHeight: number;
+  /** The size of ordinary print. */
+  textSize: number;
   cells: Cell[];
   notices: Set<Role<'notice'>>;
 }
@@ -55,24 +57,31 @@ function legibleLines(page: Page): Line[] {
   });
 }
 
-function cellOf({ text, x, y, width, height, confidence = 1 }: Line, index: number, today: Day): Cell {
+function contentOf(text: string, today: Day) {
   const hasDigits = /\d/.test(text);
   const folded = fold(text);
   const mended = hasDigits ? fold(mendDigits(text)) : folded;
   const dates = hasDigits ? findDates(mended, today) : [];
   const figures = hasDigits ? findFigures(dates.reduce(blank, mended)) : [];
-  const phrases = findPhrases(text, folded);
-  return { index, text, folded: mended, x, y, width, height, confidence, phrases, dates, figures };
+  return { folded: mended, phrases: findPhrases(text, folded), dates, figures };
 }
 
 export function sheetOf(page: Page, today: Day): Sheet {
+  // Tables and payment slips repeat themselves.
+  const contents = new Map<string, ReturnType<typeof contentOf>>();
   const cells = straighten(legibleLines(page))
     .sort((a, b) => a.y + a.height / 2 - (b.y + b.height / 2))
-    .map((line, index) => cellOf(line, index, today));
+    .map(({ text, x, y, width, height, confidence = 1 }, index): Cell => {
+      const content = contents.get(text) ?? contentOf(text, today);
+      contents.set(text, content);
+      const size = Math.min(height, (3 * width) / text.length);
+      const { folded, phrases, dates, figures } = content;
+      return { index, size, text, x, y, width, height, confidence, folded, phrases, dates, figures };
+    });
   return {
     width: Math.max(page.width, ...cells.map(rightOf)),
     height: Math.max(page.height, ...cells.map(bottomOf)),
-    textHeight: median(cells.map((cell) => cell.height)),
+    textSize: median(cells.map((cell) => cell.size)),
     cells,
     notices: new Set(cells.flatMap((cell) => cell.phrases.notice.map(({ role }) => role))),
   };

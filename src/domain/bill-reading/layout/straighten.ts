@@ -1,9 +1,9 @@
 import type { Line } from '../page';
 
 const STEEPEST = 0.2;
-const COARSE_STEP = 0.0125;
-const FINE_STEP = 0.003;
-const LINES_SAMPLED = 120;
+const COARSE_STEP = 0.016;
+const FINE_STEP = 0.004;
+const LINES_SAMPLED = 60;
 
 export function median(values: number[]): number {
   return [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0;
@@ -12,25 +12,27 @@ export function median(values: number[]): number {
 /** How many pairs of places lie close together, nearer pairs counting for more. */
 function crowding(places: Float64Array, reach: number): number {
   places.sort();
-  let sum = 0;
-  for (let at = 1; at < places.length; at++) {
-    const gap = (places[at] ?? 0) - (places[at - 1] ?? 0);
-    if (gap < reach) sum += 1 - gap / reach;
+  let [sum, last] = [0, -Infinity];
+  for (const place of places) {
+    if (place - last < reach) sum += 1 - (place - last) / reach;
+    last = place;
   }
   return sum;
 }
 
-/** The slope of the page's rows: the one at which most lines share a row or a left edge. */
+/** The slope of the page's rows: the one at which most lines share a row, a left edge or a height. */
 function slopeOf(lines: Line[]): number {
   const sample = lines.slice(0, LINES_SAMPLED);
   const reach = 0.3 * median(sample.map((line) => line.height));
-  const [rows, edges] = [new Float64Array(sample.length), new Float64Array(sample.length)];
+  const rows = new Float64Array(sample.length);
+  const [edges, heights] = [rows.slice(), rows.slice()];
   const order = (slope: number) => {
     sample.forEach(({ x, y, width, height }, at) => {
       rows[at] = y + height / 2 - slope * (x + width / 2);
       edges[at] = x + slope * (y + height / 2 - (slope * width) / 2);
+      heights[at] = height - Math.abs(slope) * width;
     });
-    return crowding(rows, reach) + crowding(edges, reach);
+    return crowding(rows, reach) + crowding(edges, reach) + crowding(heights, reach);
   };
   // A box around a sloping line is at least as tall as the line's rise.
   const steepest = Math.min(STEEPEST, ...sample.map((line) => line.height / line.width));

@@ -1,7 +1,7 @@
-import { civil, type Day, dayOf } from '../../calendar/day';
-import { MONTHS } from '../vocabulary/date-labels';
 import { wordsOf } from './fold';
 import type { Range } from './phrases';
+import { civil, type Day, dayOf } from '../../calendar/day';
+import { MONTHS } from '../vocabulary/date-labels';
 
 export type Order = 'dayFirst' | 'monthFirst';
 

@@ -1,6 +1,6 @@
+import type { Range } from './phrases';
 import type { Cents } from '../../money/money-format';
 import { parseAmount } from '../../money/parse-amount';
-import type { Range } from './phrases';
 
 /** A number that may be money. */
 export interface Figure extends Range {

@@ -1,6 +1,6 @@
+import { fold, skeleton, wordsOf } from './fold';
 import { MAX_NAME_LENGTH } from '../../records';
 import { COMMON_WORDS, LEGAL_FORMS, MAIL_HOSTS, PERSONS, STREETS, TITLES, TRADES } from '../vocabulary/names';
-import { fold, skeleton, wordsOf } from './fold';
 
 const setOf = (list: string) => new Set(wordsOf(list).map(skeleton));
 const legalForms = setOf(LEGAL_FORMS);
@@ -15,11 +15,14 @@ const STREET = new RegExp(
 );
 const POSTCODE =
   /(?<!\d)\d{5}(?:-\d{4})?(?!\d)|\b[a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2}\b|\b\d{4} ?[a-z]{2}\b|\b[a-z]\d[a-z] ?\d[a-z]\d\b/;
+/** What a recognizer makes of the emblem in front of a name. */
+const LOGO_SCRAPS = /^(?:\S{0,2}[^\wÀ-ž .&'’-]\S? |[^\wÀ-ž])+/;
+const SENTENCE = /^(?:[A-Za-z'’]+ [a-z'’]+,? [a-z]+,? [a-z]+ [a-z]|\d+[ .,/-]|\d{3})/;
 const TOWN_AND_STATE = /^[A-Za-z. ]{2,22}[, ] ?[A-Z]{2},? ?\d{5}/;
 const HOST =
   /(?:[a-z\d-]{2,40}\.)(?:co\.|org\.|gov\.|com\.|net\.)?(?:com|net|org|gov|edu|coop|io|info|biz|us|uk|ca|au|nz|ie|in|de|at|ch|fr|be|nl|es|mx|eu)(?![a-z])/g;
 /** For names whose spaces were lost. */
-const ENDS_IN_TRADE = new RegExp(`..(?:${[...trades].filter((word) => word.length >= 5).join('|')})$`);
+const endsInTrade = (key: string) => [5, 6, 7, 8, 9].some((length) => trades.has(key.slice(-length)));
 const JOINED_LEGAL_FORM = /.{3}(?:LLC|Ltd|LTD|Inc|INC|GmbH|GMBH|SARL|B\.V)\.?$/;
 /** Where a name ends and an address, a number or a slogan starts. */
 const NAME_END =
@@ -61,13 +64,20 @@ function isCommon(word: string, depth = 0): boolean {
   return false;
 }
 
+/** Such as "Water Company" or "Services Ltd", on the line under the rest of a name. */
+export function onlyEndsName(text: string): boolean {
+  const keys = text.split(' ').map(skeleton).filter(Boolean);
+  const ends = (key: string) => trades.has(key) || legalForms.has(key);
+  return keys.some(ends) && keys.every((key) => ends(key) || common.has(key));
+}
+
 /** The name at the start of a piece of text, without what follows it. */
 export function nameIn(source: string): Name | undefined {
   const start = source
-    .slice(0, 120)
-    .replace(/^[^A-Za-zÀ-ž\d]+/, '')
+    .slice(0, 80)
+    .replace(LOGO_SCRAPS, '')
     .replace(/ L[il1]d(?=\.?$)/, ' Ltd');
-  if (TOWN_AND_STATE.test(start)) return undefined;
+  if (SENTENCE.test(start) || TOWN_AND_STATE.test(start)) return undefined;
   const end = fold(start).search(NAME_END);
   const words = (end < 0 ? start : start.slice(0, end)).split(/ |(?<=,)/).filter(Boolean);
   let keys = words.map(skeleton);
@@ -91,20 +101,20 @@ export function nameIn(source: string): Name | undefined {
     digits > 2 ||
     /[a-z]\d\d?$/.test(text) ||
     /^[a-z.-]+\.[a-z]{2,3}$/.test(text) ||
-    /^\d+ |@|\.[a-z]{2,3}\/|^www|^http/i.test(text)
+    /@|\.[a-z]{2,3}\/|^www|^http/i.test(text)
   )
     return undefined;
 
-  const plain = own.filter((word) => !trades.has(word) && isCommon(word)).length;
-  const traded = own.filter((word) => trades.has(word)).length;
+  const untraded = own.filter((word) => !trades.has(word));
+  const unusual = untraded.filter((word) => !isCommon(word));
   return {
     text,
     key,
     hasLegalForm: formAt > 0 || JOINED_LEGAL_FORM.test(text),
-    hasTrade: traded > 0 || ENDS_IN_TRADE.test(key),
+    hasTrade: untraded.length < own.length || endsInTrade(key),
     isPerson: own.length <= 4 && own.some((word) => persons.has(word)),
-    plainness: plain / own.length,
-    distinct: own.some((word) => word.length > 1 && !trades.has(word) && !isCommon(word)),
+    plainness: (untraded.length - unusual.length) / own.length,
+    distinct: unusual.some((word) => word.length > 1),
     prose:
       kept.length > 7 ||
       (kept.length > 1 && kept.filter((word) => /^[a-z]/.test(word)).length * 2 >= kept.length && formAt < 0),

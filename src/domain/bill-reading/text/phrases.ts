@@ -1,8 +1,8 @@
+import { oneSlipApart, skeleton } from './fold';
 import { AMOUNT_LABELS } from '../vocabulary/amount-labels';
 import { DATE_LABELS } from '../vocabulary/date-labels';
 import { NAME_LABELS } from '../vocabulary/names';
 import { NOTICES } from '../vocabulary/notices';
-import { oneSlipApart, skeleton } from './fold';
 
 const VOCABULARY = { amount: AMOUNT_LABELS, date: DATE_LABELS, name: NAME_LABELS, notice: NOTICES };
 
@@ -27,7 +27,7 @@ interface Entry {
   role: string;
 }
 
-const KEY_LENGTH = 3;
+const KEY_LENGTH = 4;
 /** A phrase this long is no accident, even where the spaces around it were lost. */
 const UNMISTAKABLE = 8;
 /** A phrase this long may have one letter wrong, added or missing. */
@@ -51,77 +51,98 @@ for (const [topic, roles] of Object.entries(VOCABULARY)) {
   }
 }
 
-const LOOKALIKES: Record<string, string> = { l: 'i', 0: 'o', 1: 'i', 5: 's' };
+const LOOKALIKES: Record<string, string> = { 0: 'o', 1: 'i', 5: 's' };
 
-/** The line's skeleton, with where each letter stood and where words start. A number becomes "#". */
-function spell(text: string, folded: string) {
-  const tidy = folded.replace(/l|[015](?=[a-z])/g, (found, at: number) =>
-    found === 'l' || /[a-z]/.test(folded.charAt(at - 1)) ? (LOOKALIKES[found] ?? found) : found,
-  );
-  let letters = '';
-  const places: number[] = [];
-  const edges: boolean[] = [];
-  for (const { 0: word, index } of tidy.matchAll(/[a-z]+|\d+/g)) {
-    const spelled = word < 'a' ? '#' : word;
-    edges[letters.length] = true;
-    for (let at = index; at < index + spelled.length; at++) places.push(at);
-    const hump = text.slice(index, index + spelled.length).search(/[a-z][A-Z]/);
-    if (hump >= 0) edges[letters.length + hump + 1] = true;
-    letters += spelled;
+/** A line's skeleton, in which a number is "#". */
+interface Spelling {
+  letters: string;
+  /** Where each word starts among the letters, and where in the line. */
+  words: { at: number; index: number }[];
+  /** True where a word starts or ends. */
+  edges: boolean[];
+}
+
+function spell(text: string, folded: string): Spelling {
+  const tidy = folded
+    .replaceAll('l', 'i')
+    .replace(/[a-z][015](?=[a-z])/g, (pair) => pair.charAt(0) + LOOKALIKES[pair.charAt(1)]);
+  const humped = /[a-z][A-Z]/.test(text);
+  const spelling: Spelling = { letters: '', words: [], edges: [true] };
+  let index = 0;
+  for (const word of tidy.match(/[a-z]+|\d+/g) ?? []) {
+    index = tidy.indexOf(word, index);
+    const at = spelling.letters.length;
+    const hump = humped ? text.slice(index, index + word.length).search(/[a-z][A-Z]/) : -1;
+    spelling.words.push({ at, index });
+    spelling.letters += word < 'a' ? '#' : word;
+    spelling.edges[at + hump + 1] ||= hump >= 0;
+    spelling.edges[spelling.letters.length] = true;
+    index += word.length;
   }
-  edges[letters.length] = true;
-  return { letters, places, edges };
+  return spelling;
+}
+
+function placeInLine({ words }: Spelling, at: number): number {
+  const word = words.findLast((it) => it.at <= at);
+  return word ? word.index + at - word.at : 0;
+}
+
+type Match = Range & { entry: Entry; merit: number };
+
+function matchesIn({ letters, edges }: Spelling): Match[] {
+  const matches: Match[] = [];
+  const tryNearly = (entry: Entry, start: number, end: number) => {
+    if (!oneSlipApart(letters.slice(start, end), entry.letters)) return;
+    matches.push({ entry, start, end, merit: Math.min(end - start, entry.letters.length) - 1.5 });
+  };
+  const tryFrom = (start: number, entry: Entry) => {
+    const { length } = entry.letters;
+    const end = start + length;
+    if (letters.startsWith(entry.letters, start)) {
+      const sound = length >= UNMISTAKABLE || (edges[start] && edges[end]);
+      if (sound) matches.push({ entry, start, end, merit: length });
+    } else if (length >= FORGIVING && edges[start]) {
+      for (let stop = end - 1; stop <= end + 1; stop++) if (edges[stop]) tryNearly(entry, start, stop);
+    }
+  };
+  const tryUpTo = (end: number, entry: Entry) => {
+    const start = end - entry.letters.length;
+    for (let from = Math.max(0, start - 1); from <= start + 1; from++) {
+      if (edges[from]) tryNearly(entry, from, end);
+    }
+  };
+
+  for (let at = 0, count = letters.length; at <= count; at++) {
+    const heads = at + KEY_LENGTH <= count && byHead.get(letters.slice(at, at + KEY_LENGTH));
+    if (heads) for (const entry of heads) tryFrom(at, entry);
+    if (!edges[at]) continue;
+    for (let end = at + 2; end < at + KEY_LENGTH; end++) {
+      if (edges[end]) byHead.get(letters.slice(at, end))?.forEach((entry) => tryFrom(at, entry));
+    }
+    const tails = at >= FORGIVING - 1 && byTail.get(letters.slice(at - KEY_LENGTH, at));
+    if (tails) for (const entry of tails) tryUpTo(at, entry);
+  }
+  return matches;
 }
 
 /** The vocabulary's phrases in a line, in order. Within a topic they never overlap. */
 export function findPhrases(text: string, folded: string): Phrases {
   const phrases: Phrases = { amount: [], date: [], name: [], notice: [] };
   if (!/[a-z]{2}/.test(folded)) return phrases;
-  const { letters, places, edges } = spell(text, folded);
-  const matches: (Range & { entry: Entry; merit: number })[] = [];
-
-  const tryNearly = (entry: Entry, start: number, end: number) => {
-    if (edges[start] && edges[end] && oneSlipApart(letters.slice(start, end), entry.letters)) {
-      matches.push({ entry, start, end, merit: Math.min(end - start, entry.letters.length) - 1.5 });
-    }
-  };
-  for (let at = 0; at < letters.length - 1; at++) {
-    const key = letters.slice(at, at + KEY_LENGTH);
-    const startsWord = edges[at];
-    if (startsWord && edges[at + 2] && key.length > 2) {
-      byHead
-        .get(key.slice(0, 2))
-        ?.forEach((entry) => matches.push({ entry, start: at, end: at + 2, merit: 2 }));
-    }
-    const heads = byHead.get(key);
-    if (heads) {
-      for (const entry of heads) {
-        const { length } = entry.letters;
-        const end = at + length;
-        if (end > letters.length + 1) continue;
-        if (letters.startsWith(entry.letters, at)) {
-          const sound = (startsWord && edges[end]) || length >= UNMISTAKABLE;
-          if (sound) matches.push({ entry, start: at, end, merit: length });
-        } else if (startsWord && length >= FORGIVING) {
-          for (let slip = -1; slip <= 1; slip++) if (edges[end + slip]) tryNearly(entry, at, end + slip);
-        }
-      }
-    }
-    const end = at + KEY_LENGTH;
-    if (!edges[end] || end < FORGIVING - 1) continue;
-    byTail.get(key)?.forEach((entry) => {
-      const start = end - entry.letters.length;
-      for (let slip = -1; slip <= 1; slip++) if (edges[start + slip]) tryNearly(entry, start + slip, end);
+  const spelling = spell(text, folded);
+  const kept: Match[] = [];
+  for (const match of matchesIn(spelling).sort((a, b) => b.merit - a.merit)) {
+    const { entry, start, end } = match;
+    if (!kept.some((it) => it.end > start && it.start < end && it.entry.topic === entry.topic))
+      kept.push(match);
+  }
+  for (const { entry, start, end } of kept.sort((a, b) => a.start - b.start)) {
+    const found: Phrase<string>[] = phrases[entry.topic];
+    found.push({
+      role: entry.role,
+      start: placeInLine(spelling, start),
+      end: placeInLine(spelling, end - 1) + 1,
     });
   }
-
-  for (const match of matches.sort((a, b) => b.merit - a.merit)) {
-    const found: Phrase<string>[] = phrases[match.entry.topic];
-    const [start, end] = [places[match.start] ?? 0, (places[match.end - 1] ?? 0) + 1];
-    if (found.every((other) => other.end <= start || other.start >= end)) {
-      found.push({ role: match.entry.role, start, end });
-    }
-  }
-  if (matches.length > 1) for (const found of Object.values(phrases)) found.sort((a, b) => a.start - b.start);
   return phrases;
 }
