@@ -27,6 +27,8 @@ export interface Warning {
   outflow: Flow | null;
   /** A later day that ends lower still. */
   lowerDay: PlanDay | null;
+  /** The first day that ends lower, which may come before that lowest one. */
+  lowerFrom: Day | null;
 }
 
 export interface LookAhead {
@@ -156,5 +158,6 @@ export function findWarning(days: readonly PlanDay[], bufferCents: Cents): Warni
   const day = days.find(({ sureCents }) => sureCents < bufferCents);
   if (!day) return null;
   const lowest = lowestDay(days);
-  return { day, outflow: largestOutflow([day]), lowerDay: lowest === day ? null : lowest };
+  const lowerFrom = days.find(({ sureCents }) => sureCents < day.sureCents)?.date ?? null;
+  return { day, outflow: largestOutflow([day]), lowerDay: lowest === day ? null : lowest, lowerFrom };
 }

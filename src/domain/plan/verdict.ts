@@ -33,7 +33,9 @@ export function verdictOn(
   const low = lowestDay(days);
   if (low.sureCents < bufferCents) {
     const bill = largestBill([low]);
-    const short = `${format.short(bufferCents - low.sureCents)} short`;
+    // From the look-ahead's floor, so that it is the amount that Home will ask for.
+    const floorCents = lowestDay(after.days).sureCents - after.freeCents;
+    const short = `${format.short(floorCents - low.sureCents)} short`;
     const when = low.date === today ? 'today' : `on ${format.day(low.date)}`;
     const until = after.unconfirmedPay.length > 0 ? ', until your pay arrives' : '';
     const gap = `${short} ${bill ? `for ${bill.name} ` : ''}${when}${until}`;

@@ -25,11 +25,15 @@ export function warningPhrase(
 }
 
 /** How much more is needed, and by when, for no day to end below the buffer. */
-export function remedyText({ day, lowerDay }: Warning, bufferCents: Cents, format: Format): string {
+export function remedyText(
+  { day, lowerDay, lowerFrom }: Warning,
+  bufferCents: Cents,
+  format: Format,
+): string {
   const by = day.date === format.today ? 'today' : `by ${format.day(day.date)}`;
   const first = `${format.short(bufferCents - day.sureCents)} more ${by}`;
-  if (!lowerDay) return `${first} would clear it.`;
-  const all = `${format.short(bufferCents - lowerDay.sureCents)} in all by ${format.day(lowerDay.date)}`;
+  if (!lowerDay || lowerFrom === null) return `${first} would clear it.`;
+  const all = `${format.short(bufferCents - lowerDay.sureCents)} in all by ${format.day(lowerFrom)}`;
   return `${first}, and ${all}, would clear it.`;
 }
 
