@@ -23,7 +23,8 @@ export function NumberField({ value, onChange, most, ...field }: ValueProps<numb
       placeholder={String(value)}
       error={typing === 'refused' ? `Enter a number from 1 to ${most}.` : field.error}
       onChange={change}
-      onBlur={() => setTyping(null)}
+      // The message stays: taking it away would move whatever is being tapped.
+      onBlur={() => typing === 'empty' && setTyping(null)}
     />
   );
 }

@@ -98,7 +98,7 @@ export function changeSchedule(before: Series, edit: ScheduleEdit, context: Edit
   const marked = markedAhead(series, context);
   const putOff = marked.filter((open) => series.kind === 'bill' && shown && isPutOffPast(open, shown));
   const following = marked.filter((open) => !putOff.includes(open));
-  const freshCount = count === undefined ? undefined : Math.max(1, count - putOff.length);
+  const freshCount = count === undefined ? undefined : Math.max(Math.min(1, count), count - putOff.length);
 
   if (edit.nextDate !== undefined && edit.nextDate !== shown?.date) {
     const replaced = keptOverdue(series, context).filter(

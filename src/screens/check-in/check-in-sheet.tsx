@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import { BeforeAfter } from '@/components/before-after';
 import { AmountField } from '@/components/form/amount-field';
@@ -89,10 +89,11 @@ export function CheckInSheet({ including }: { including?: Occurrence }) {
     onSubmit: (amountCents) => record(checkIn({ amountCents, ...ticked }), 'Balance updated.').then(close),
   });
 
-  // Hundreds of items are settled once for each change of the ticks, not for each digit of the amount.
+  // Hundreds of items are settled once a tick has been drawn, and not again for each digit of the amount.
+  const included = useDeferredValue(ticked.included);
   const settled = useMemo(
-    () => preview(household, store.clock(), checkIn({ amountCents: 0, included: ticked.included })),
-    [household, store, ticked],
+    () => preview(household, store.clock(), checkIn({ amountCents: 0, included })),
+    [household, store, included],
   );
   const typed = form.parsed === null ? null : checkIn({ amountCents: form.parsed, pending: ticked.pending });
   const after = typed && planOf(preview(settled, store.clock(), typed), today);

@@ -1,4 +1,3 @@
-import { Card } from '@/components/card';
 import { ChoiceField } from '@/components/form/choice-field';
 import { NumberField } from '@/components/form/number-field';
 import { Segmented } from '@/components/segmented';
@@ -18,12 +17,13 @@ const LONGEST_MONTH = 31;
 interface Props {
   /** The typed date, which the choices are drawn from. */
   first: Day;
+  /** The series' own day of the month, which a shift or a short month may hide. */
+  usualDate?: number;
   value: Repeat;
   onChange: (repeat: Repeat) => void;
 }
 
-function MonthDayFields({ first, value, onChange }: Props) {
-  const { date } = civil(first);
+function MonthDayFields({ first, usualDate: date = civil(first).date, value, onChange }: Props) {
   const { on = { dates: [date] } } = value;
   const dates = 'dates' in on ? on.dates : [];
   const set = (day: MonthDay | undefined) => onChange({ ...value, on: day });
@@ -73,7 +73,7 @@ function MonthDayFields({ first, value, onChange }: Props) {
 export function CustomRepeat(props: Props) {
   const { value, onChange } = props;
   return (
-    <Card>
+    <>
       <NumberField
         label="Every"
         most={MAX_EVERY}
@@ -87,6 +87,6 @@ export function CustomRepeat(props: Props) {
         onChange={(unit) => unit === value.unit || onChange({ every: value.every, unit })}
       />
       {value.unit === 'month' && <MonthDayFields {...props} />}
-    </Card>
+    </>
   );
 }

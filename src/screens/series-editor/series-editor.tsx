@@ -10,6 +10,7 @@ import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Line } from '@/components/stack';
 import { SwitchRow } from '@/components/toggles';
+import { civil } from '@/domain/calendar/day';
 import type { Series } from '@/domain/records';
 import { keptOverdue } from '@/domain/series/edit';
 import { nextOpen } from '@/domain/series/occurrences';
@@ -90,6 +91,8 @@ export function SeriesEditor({ kind, original, proposal, onOutdated }: Props) {
     proposal?.decorate(name, field, form) ?? field;
   const isBill = kind === 'bill';
   const overdue = live && isBill && !live.autopay ? keptOverdue(live, { today: format.today, holidays }) : [];
+  const keepsItsDay =
+    original?.rule.repeat?.unit === 'month' && !original.rule.repeat.on && form.values.date === initial.date;
   const canStop = live?.rule.repeat && nextOpen(live, holidays, format.today + 1);
   const footer = (
     <>
@@ -133,6 +136,7 @@ export function SeriesEditor({ kind, original, proposal, onOutdated }: Props) {
         date={form.field('date')}
         pattern={form.field('pattern')}
         nextDates={nextDates}
+        usualDate={keepsItsDay ? civil(original.rule.first).date : undefined}
         holidays={form.values.holidays}
         offerOnce={!isBill && !form.values.main}
       />
@@ -152,7 +156,7 @@ export function SeriesEditor({ kind, original, proposal, onOutdated }: Props) {
           kind="secondary"
           label="Stop future ones"
           onPress={() =>
-            commit(stopSeries(live.id), `${live.name} stopped. Anything already due still counts.`)
+            commit(stopSeries(live.id), `${live.name} stopped. Anything already due stays open.`)
           }
         />
       )}

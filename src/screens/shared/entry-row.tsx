@@ -16,7 +16,7 @@ import { useHousehold } from '@/store/hooks';
 import { isSecondTap } from './tap-guard';
 import { useActions } from './use-actions';
 
-const VERBS = { paid: 'Paid', received: 'Received', spent: 'Spent', skipped: 'Skipped', balance: 'Typed' };
+const VERBS = { paid: 'Paid', received: 'Received', spent: 'Spent', skipped: 'Skipped', balance: '' };
 const UNNAMED = {
   paid: 'Bill',
   received: 'Pay',
@@ -44,19 +44,25 @@ export const EntryRow = memo(function EntryRow({ entry, asChange, watch }: Props
   useEffect(() => watch?.(seq), [watch, seq]);
 
   const due = entry.occurrence && `due ${format.day(entry.occurrence.date)}`;
-  const unmoved = asChange && changeCents === 0;
-  const details = [
-    format.today - day > 180 && civil(day).year,
-    kind === 'balance' || unmoved ? `${VERBS[kind]} ${format.short(amountCents)}` : VERBS[kind],
-    due,
-    unmoved && kind !== 'balance' && kind !== 'skipped' && 'already in the balance',
-  ];
+  const moved = asChange && changeCents !== 0;
+  let what = VERBS[kind];
+  if (kind === 'balance') what = `Set to ${format.short(amountCents)}`;
+  else if (asChange && !moved && kind !== 'skipped') what = 'Already in the balance';
+  const details = [format.today - day > 180 && civil(day).year, what, due];
   return (
     <Row
       leading={<DateBadge day={day} />}
       title={entryName(entry)}
       detail={details.filter(Boolean).join(' · ')}
-      value={!unmoved && <Amount signed={asChange} cents={asChange ? changeCents : amountCents} />}
+      value={
+        moved ? (
+          <Amount signed cents={changeCents} />
+        ) : (
+          kind !== 'balance' && (
+            <Amount cents={amountCents} {...(asChange && { color: 'muted', variant: 'body' })} />
+          )
+        )
+      }
       action={
         canUndo(entry, account) ? (
           <IconButton

@@ -34,7 +34,7 @@ export function OccurrenceRow({ occurrence, onPress, onSettle, ...access }: Prop
   const details = [
     timing(occurrence, format.today),
     series.autopay && 'Autopay',
-    series.saveUpSince !== null && 'Saving up',
+    series.saveUpSince !== null && 'Saving\u00a0up',
     dueCents < totalCents &&
       `${format.short(totalCents - dueCents)} ${series.kind === 'bill' ? 'paid' : 'in'}`,
   ];

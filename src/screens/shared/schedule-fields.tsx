@@ -42,6 +42,7 @@ interface Props {
   pattern: Omit<ValueProps<Pattern>, 'label'>;
   /** The first dates that these choices give. */
   nextDates: Day[];
+  usualDate?: number;
   holidays?: HolidayRegion | null;
   /** An income may come just once, unless it is the one that sets payday. */
   offerOnce?: boolean;
@@ -98,6 +99,7 @@ export function ScheduleFields(props: Props) {
         <>
           <CustomRepeat
             first={first ?? format.today}
+            usualDate={props.usualDate}
             value={repeat}
             onChange={(changed) => pattern.onChange({ repeat: changed, shift })}
           />
