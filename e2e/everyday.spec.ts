@@ -139,3 +139,131 @@ test.describe('in Bogotá', () => {
     await expect(app.field('Date')).toHaveValue('2027-01-06');
   });
 });
+
+test('one date of a bill is skipped, changed or moved from Bills, and the rest stopped', async ({ app }) => {
+  await app.onboard();
+  await app.addBill('Gym', '20', '2027-01-07', 'Weekly');
+  await app.reopenOn('2027-01-08');
+  await app.tab('Bills');
+  await app.tap(/Gym 1 day overdue/);
+  await app.tap('Just this one: Jan 7, $20.00');
+  await app.tap('Another amount this time');
+  await app.field('Amount this time').fill('35');
+  await app.sheet.getByRole('button', { name: 'Save' }).click();
+  await app.tap('Just this one: Jan 14, $20.00');
+  await app.tap('Skip this one');
+  await expect(app.field('Due date')).toHaveValue('2027-01-21');
+  await app.tap('Just this one: Jan 21, $20.00');
+  await app.tap('Move to another day');
+  await app.field('New date').fill('2027-01-15');
+  await app.sheet.getByRole('button', { name: 'Save' }).click();
+  await expect(app.text('Next: Jan 15 · Jan 28 · Feb 4')).toBeVisible();
+  await app.tap('Dismiss');
+  await app.tap('Stop future ones');
+  await app.tab('Home');
+  await expect(app.figure).toHaveText('$415.00');
+  await expect(app.page.getByRole('button', { name: /^Mark paid/ })).toHaveCount(1);
+});
+
+test('a repeat of your own, with an end that is checked', async ({ app }) => {
+  await app.onboard();
+  await app.tap('Add bill');
+  await app.field('Biller').fill('Loan');
+  await app.field('Amount').fill('10');
+  await app.field('Due date').fill('2027-01-07');
+  await app.choose('Other');
+  await app.choose('Two dates');
+  await app.field('Second day').fill('31');
+  await expect(app.text('Next: Jan 7 · Jan 31 · Feb 7')).toBeVisible();
+  await app.choose('Days');
+  await app.field('Every').fill('2');
+  await app.field('Every').fill('400');
+  await expect(app.text('Enter a number from 1 to 365.')).toBeVisible();
+  await app.tap('More options');
+  await app.choose('On a date');
+  await app.field('Last date').fill('2027-01-01');
+  await app.tap('Save');
+  await expect(app.text('The end is before the first date.')).toBeVisible();
+  await app.choose('After a number');
+  await app.field('Payments left').fill('3');
+  await app.tap('Save');
+  await expect(app.figure).toHaveText('$420.00');
+
+  await app.tap(/Loan Tomorrow/);
+  await app.tap('Edit bill');
+  await app.tap('More options');
+  await app.choose('Never');
+  await app.tap('Save');
+  await expect(app.figure).toHaveText('$400.00');
+});
+
+test('a repeating what-if becomes a bill in one tap, and Bills adds it up and finds it', async ({ app }) => {
+  await app.onboard();
+  await app.addBill('Rent', '600', '2027-02-01');
+  await app.tap('What-if');
+  await app.field('Amount').fill('15');
+  await app.field('Label').fill('Télé');
+  await app.tap('More options');
+  await app.choose('Monthly');
+  await app.tap('Stage');
+  await app.tap('Make Télé a bill');
+  await expect(app.figure).toHaveText('$435.00');
+  await app.tapAfterPause('Mark paid: Télé, Jan 6');
+  await app.tap('No, take it off now');
+
+  await app.tab('Bills');
+  await expect(app.text('That leaves $1,551.67 of your $2,166.67 income.')).toBeVisible();
+  await app.choose('All');
+  await app.field('Search bills').fill('tele');
+  await expect(app.button(/Rent Monthly/)).toBeHidden();
+  await expect(app.button(/Télé Monthly/)).toBeVisible();
+  await expect(app.button('Undo: Télé, due Jan 6')).toBeVisible();
+  await app.field('Search bills').fill('gas');
+  await expect(app.text('Nothing here matches “gas”.')).toBeVisible();
+});
+
+test('a stale what-if asks, and Activity undoes a line from the middle', async ({ app, page }) => {
+  await app.onboard();
+  await app.tap('What-if');
+  await app.field('Amount').fill('100');
+  await app.field('Label').fill('Shoes');
+  await app.field('Date').fill('2027-01-07');
+  await app.tap('Stage');
+  await expect(app.figure).toHaveText('$350.00');
+  await app.reopenOn('2027-01-08');
+  await expect(app.text('Bought it?')).toBeVisible();
+  await app.tap('Yes, bought it');
+  await app.tap('I spent');
+  await app.field('Amount').fill('7.50');
+  await app.tap('Save');
+  await app.tap(/^Activity/);
+  await expect(page.getByTestId('balance')).toHaveText('$392.50');
+  await app.tapAfterPause('Undo: Shoes, Jan 8');
+  await expect(page.getByTestId('balance')).toHaveText('$492.50');
+  await expect(page.getByRole('button', { name: /^Undo: / })).toHaveCount(1);
+});
+
+test('an overdraft is a second line, and a warning says what would clear it', async ({ app }) => {
+  await app.onboard();
+  await app.addBill('Car', '620', '2027-01-11');
+  await app.tab('Settings');
+  await app.tap(/^Overdraft limit/);
+  await app.field('Amount').fill('200');
+  await app.tap('Save');
+  await app.tab('Home');
+  await expect(app.figure).toHaveText('−$170.00');
+  await expect(app.text('$80 left before your limit on Jan 11')).toBeVisible();
+  await expect(app.text('$170 more by Jan 11 would clear it.')).toBeVisible();
+});
+
+test('late pay that no typed balance can hold leads to a check-in', async ({ app, page }) => {
+  await app.onboard();
+  await app.reopenOn('2027-01-18');
+  await app.tap('Other answers');
+  await app.tap('Already in my balance');
+  await expect(page.getByRole('checkbox', { name: 'Pay' })).toBeChecked();
+  await app.field('What does your bank say now?').fill('1300');
+  await app.tap('Save');
+  await expect(app.figure).toHaveText('$1,250.00');
+  await expect(app.text('Did your paycheck arrive?')).toBeHidden();
+});

@@ -3,10 +3,11 @@ import fc from 'fast-check';
 import { sqliteStorage } from '@/device/storage/sqlite-storage';
 import { makePlan } from '@/domain/plan/plan';
 import { openOfKind, refOf } from '@/domain/series/occurrences';
+import { gotPaid, spend } from '@/store/commands/balance';
 import { settle } from '@/store/commands/occurrence';
 import { revert } from '@/store/commands/revert';
 import { undoEntry } from '@/store/commands/undo';
-import { preview } from '@/store/draft';
+import { Draft, preview } from '@/store/draft';
 
 import { commandFor, households, moves, play } from './support/arbitraries';
 import { live } from './support/household';
@@ -93,3 +94,34 @@ test('the lines of the sum add up to safe to spend', () =>
       expect(lines.reduce((a, b) => a + b)).toBe(safeCents);
     }),
   ));
+
+test('spending the per-day amount every day takes no look-ahead day below the buffer', async () => {
+  let tried = 0;
+  await fc.assert(
+    fc.asyncProperty(households(), pasts, async (start, past) => {
+      const home = await after(start, past);
+      const { perDayCents, nextPayday, today } = home.plan();
+      if (perDayCents === 0) return;
+      tried++;
+
+      // The days are lived with commands, not read from the plan. Pay that is due already never comes.
+      const draft = new Draft(home.household, home.store.clock());
+      const lastDay = nextPayday === null ? today + 27 : nextPayday + 35;
+      for (let day = today; day <= lastDay; day++) {
+        const bills = openOfKind(draft.household, 'bill', { through: day });
+        const pay = openOfKind(draft.household, 'income', { from: today + 1, through: day });
+        for (const due of [...bills, ...pay]) settle(refOf(due))(draft);
+        for (const { kind, date, amountCents } of home.household.whatIfs) {
+          if (kind === 'purchase' && Math.max(date, today) === day) spend(amountCents)(draft);
+          if (kind === 'paycheck' && date === day && day > today) gotPaid(amountCents)(draft);
+        }
+        spend(perDayCents)(draft);
+        expect(draft.household.account.balanceCents).toBeGreaterThanOrEqual(
+          draft.household.settings.bufferCents,
+        );
+      }
+    }),
+    { numRuns: 300 },
+  );
+  expect(tried).toBeGreaterThan(50);
+});

@@ -82,3 +82,25 @@ test("an income's new date replaces its late occurrences", async () => {
   await home.run(editSeries(home.series('Pay').id, { schedule: { nextDate: day('2027-01-20') } }));
   expect(home.owed('Pay', 2)).toEqual(['2027-01-20 100000', '2027-02-03 100000']);
 });
+
+test('a bill put off past its next date is still owed when the series starts again', async () => {
+  for (const schedule of [{ nextDate: day('2027-02-02') }, { repeat: { every: 2, unit: 'month' } }]) {
+    const home = await withBill({ first: '2027-01-01', repeat: { ...MONTHLY, count: 3 } });
+    await home.run(changeOccurrence(home.ref('Bill'), { date: day('2027-02-10') }));
+    await home.edit({ schedule });
+    expect(home.owed('Bill', 9)).toEqual(
+      schedule.nextDate
+        ? ['2027-02-02 100', '2027-02-10 100', '2027-03-02 100']
+        : ['2027-02-01 100', '2027-02-10 100', '2027-04-01 100'],
+    );
+    await home.edit({ schedule: { nextDate: day('2027-02-03') } });
+    expect(home.owed('Bill', 2)).toEqual(['2027-02-03 100', '2027-02-10 100']);
+    expect(home.owed('Bill', 9)).toHaveLength(3);
+  }
+});
+
+test('a new date for the last, overdue payment adds no other', async () => {
+  const home = await withBill({ first: '2027-01-01', repeat: { ...MONTHLY, count: 1 } });
+  await home.edit({ schedule: { nextDate: day('2027-01-10'), replaces: 0 } });
+  expect(home.owed('Bill', 9)).toEqual(['2027-01-10 100']);
+});

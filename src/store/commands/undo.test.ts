@@ -1,8 +1,9 @@
 import { checkIn, spend } from './balance';
 import { settle } from './occurrence';
 import { revert } from './revert';
-import { editSeries } from './series';
+import { deleteSeries, editSeries } from './series';
 import { undoEntry } from './undo';
+import { realize } from './what-if';
 import { live } from '../../../tests/support/household';
 
 const bills = [{ name: 'Phone', amount: 4000, first: '2027-01-06' }];
@@ -39,4 +40,25 @@ test('an edit is not undone over a later one', async () => {
   const { draft } = await home.store.run(editSeries(id, { amountCents: 1 }));
   await home.run(editSeries(id, { note: 'Later' }));
   await expect(home.run(revert(draft))).rejects.toThrow('changed since');
+});
+
+test.each([
+  ['purchase', 35000],
+  ['paycheck', 45000],
+])('a %s that was in an undone balance is asked about again', async (kind, safeCents) => {
+  const home = await live({ steps: [{ do: 'stage', kind, label: 'Plan', amount: 10000 }] });
+  home.goTo('2027-01-08');
+  const typed = await home.run(checkIn({ amountCents: 40000 }));
+  await home.run(realize(home.household.whatIfs[0].id, true));
+  await home.run(undoEntry(typed.seq));
+  expect(home.household.whatIfs).toMatchObject([{ kind, label: 'Plan', date: home.today - 1 }]);
+  expect(home.plan().safeCents).toBe(safeCents);
+});
+
+test('a payment that was in an undone balance still counts after its bill is deleted', async () => {
+  const home = await live({ bills: [{ ...bills[0], repeat: { every: 1, unit: 'month' } }] });
+  const typed = await home.run(checkIn({ amountCents: 46000, included: [home.ref('Phone')] }));
+  await home.run(deleteSeries(home.series('Phone').id));
+  await home.run(undoEntry(typed.seq));
+  expect(home.plan().safeCents).toBe(41000);
 });
