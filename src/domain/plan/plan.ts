@@ -28,7 +28,7 @@ export interface Warning {
   /** A later day that ends lower still. */
   lowerDay: PlanDay | null;
   /** The first day that ends lower, which may come before that lowest one. */
-  lowerFrom: Day | null;
+  lowerFrom?: Day;
 }
 
 export interface LookAhead {
@@ -158,6 +158,6 @@ export function findWarning(days: readonly PlanDay[], bufferCents: Cents): Warni
   const day = days.find(({ sureCents }) => sureCents < bufferCents);
   if (!day) return null;
   const lowest = lowestDay(days);
-  const lowerFrom = days.find(({ sureCents }) => sureCents < day.sureCents)?.date ?? null;
+  const lowerFrom = days.find(({ sureCents }) => sureCents < day.sureCents)?.date;
   return { day, outflow: largestOutflow([day]), lowerDay: lowest === day ? null : lowest, lowerFrom };
 }

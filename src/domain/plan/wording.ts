@@ -32,8 +32,8 @@ export function remedyText(
 ): string {
   const by = day.date === format.today ? 'today' : `by ${format.day(day.date)}`;
   const first = `${format.short(bufferCents - day.sureCents)} more ${by}`;
-  if (!lowerDay || lowerFrom === null) return `${first} would clear it.`;
-  const all = `${format.short(bufferCents - lowerDay.sureCents)} in all by ${format.day(lowerFrom)}`;
+  if (!lowerDay) return `${first} would clear it.`;
+  const all = `${format.short(bufferCents - lowerDay.sureCents)} in all by ${format.day(lowerFrom ?? lowerDay.date)}`;
   return `${first}, and ${all}, would clear it.`;
 }
 
