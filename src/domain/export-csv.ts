@@ -1,12 +1,14 @@
 import Papa from 'papaparse';
 
 import { type Day, toIso } from './calendar/day';
-import { shortMonthName } from './calendar/day-format';
+import { capitalize, shortMonthName } from './calendar/day-format';
+import { ruleFromSlot } from './import/rule-from';
 import { type Cents, plainAmount } from './money/money-format';
 import type { Entry, Household, Series } from './records';
 import { describeRepeat } from './series/describe';
-import { editedOccurrence, keptOverdue, remainingCount } from './series/edit';
-import { openAt } from './series/occurrences';
+import type { EditContext } from './series/edit';
+import { markAt, openAt, openOccurrences, slotAt } from './series/occurrences';
+import { shiftedDay, slotFrom } from './series/rule';
 
 const COLUMNS = [
   'Record',
@@ -18,6 +20,7 @@ const COLUMNS = [
   'Ends on',
   'Times left',
   'Months off',
+  'Dates left out',
   'Main income',
   'Autopay',
   'Save up',
@@ -39,6 +42,27 @@ const ENTRY_NAMES: Record<Entry['kind'], string> = {
 /** Anything that a spreadsheet would run as a formula. A negative amount is only a number. */
 const FORMULA = /^(?!-\d+[.,]\d\d$)[=+\-@\t\r]/;
 
+/**
+ * A series as rows can say it, and as an import reads it back: a rule from its next ordinary date, before
+ * any shift, and single occurrences for whatever is overdue, moved or changed.
+ */
+function takeApart(series: Series, { today, holidays }: EditContext) {
+  const { rule, firstPlace, marks } = series;
+  const isOverdue = (date: Day) => rule.repeat !== null && date < today;
+  let slot = slotFrom(rule, series.nextPlace - firstPlace);
+  while (slot && (markAt(series, firstPlace + slot.index) || isOverdue(shiftedDay(rule, slot, holidays)))) {
+    slot = slotFrom(rule, slot.index + 1);
+  }
+  const start = firstPlace + (slot?.index ?? Infinity);
+  const overdue = rule.repeat ? openOccurrences(series, holidays, { through: today - 1 }) : [];
+  const changed = marks.flatMap(({ place }) => openAt(series, place, holidays) ?? []);
+  return {
+    ahead: slot && ruleFromSlot(rule, slot),
+    singles: [...new Map([...overdue, ...changed].map((open) => [open.place, open])).values()],
+    leftOut: marks.flatMap(({ place }) => (place > start ? (slotAt(series, place)?.day ?? []) : [])),
+  };
+}
+
 export interface Everything {
   household: Household;
   finished: readonly Series[];
@@ -58,24 +82,21 @@ export function exportCsv(
   const yes = (flag: boolean) => (flag ? 'yes' : null);
 
   function seriesRows(series: Series, isFinished: boolean): Row[] {
-    const { kind, name: Name, rule } = series;
-    const next = editedOccurrence(series, context);
-    const changed = series.marks.flatMap(({ place }) => openAt(series, place, settings.holidays) ?? []);
-    const singles = new Map([...keptOverdue(series, context), ...changed].map((open) => [open.place, open]));
+    const { kind, name: Name } = series;
+    const { ahead, singles, leftOut } = takeApart(series, context);
+    const rule = ahead ?? series.rule;
+    const state = isFinished ? 'Finished' : ahead ? null : 'Ended';
     return [
       {
-        Record: isFinished
-          ? `Finished ${kind}`
-          : next
-            ? { bill: 'Bill', income: 'Income' }[kind]
-            : `Ended ${kind}`,
+        Record: state ? `${state} ${kind}` : capitalize(kind),
         Name,
         Amount: amount(series.amountCents),
-        Date: iso(next?.date ?? rule.first),
+        Date: iso(rule.first),
         Repeat: describeRepeat(rule.repeat),
         'Weekend shift': rule.shift === 'none' ? null : rule.shift,
         'Ends on': iso(rule.until),
-        'Times left': remainingCount(series, context),
+        'Times left': ahead?.count,
+        'Dates left out': leftOut.map(toIso).join(' '),
         'Months off': rule.monthsOff?.map(shortMonthName).join(' '),
         'Main income': yes(series.id === settings.mainIncomeId),
         Autopay: yes(series.autopay),
@@ -83,7 +104,7 @@ export function exportCsv(
         'Reminder days': kind === 'bill' ? series.reminderLeadDays : null,
         Note: series.note,
       },
-      ...[...singles.values()].map((open) => ({
+      ...singles.map((open) => ({
         Record: kind === 'bill' ? 'Still owed' : 'Still expected',
         Name,
         Amount: amount(open.dueCents),

@@ -1,0 +1,103 @@
+import type { App } from './app';
+import { expect, test } from './fixtures';
+
+/** A statement up to the morning of 6 January, newest first, with a running balance that ends at 480.00. */
+function statement(phonePrice = -40) {
+  const on = (text: string, amount: number, dates: string) =>
+    dates.split(' ').map((date) => ({ date, text, amount }));
+  const rows = [
+    ...on(
+      'ACME LOGISTICS PAYROLL PPD ID: 4410',
+      1043.17,
+      '2026-11-06 2026-11-20 2026-12-04 2026-12-18 2026-12-31',
+    ),
+    ...on('OAKFIELD PROPERTIES DES:PAYMENT ID:7781', -650, '2026-10-01 2026-11-02 2026-12-01 2027-01-04'),
+    ...on('TALKWAVE*88213 LAKESIDE', -40, '2026-09-10 2026-10-10 2026-11-10'),
+    ...on('TALKWAVE*90417 LAKESIDE', phonePrice, '2026-12-10'),
+    ...[-61.2, -88.45, -74.1].flatMap((amount, month) =>
+      on('ACH DEBIT VALLEY ELECTRIC 5521', amount, `2026-${10 + month}-14`),
+    ),
+    ...on('IRONWORKS GYM', -25, '2026-08-08 2026-09-08 2026-10-08'),
+    ...['12-05', '12-12', '12-19', '12-26'].flatMap((date, week) =>
+      on('POS FRESHWAY #0412', -70 - week * 9, `2026-${date}`),
+    ),
+    ...on('CORNER BEAN', -4.5, '2027-01-06'),
+  ].sort((a, b) => b.date.localeCompare(a.date));
+  let balance = 480;
+  const lines = rows.map(({ date, text, amount }) => {
+    const [year, month, day] = date.split('-');
+    const line = `${month}/${day}/${year},"${text}",${amount.toFixed(2)},${balance.toFixed(2)}`;
+    balance -= amount;
+    return line;
+  });
+  return ['Posting Date,Description,Amount,Balance', ...lines].join('\r\n');
+}
+
+async function choose(app: App, text: string) {
+  const chooser = app.page.waitForEvent('filechooser');
+  await app.tap('Choose a file');
+  await (await chooser).setFiles({ name: 'export.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+}
+
+const tick = (app: App, name: RegExp) => app.page.getByRole('checkbox', { name });
+
+async function start(app: App, text: string) {
+  await app.onboard({ payday: '2027-01-15' });
+  await app.tap('Import from a file');
+  await choose(app, text);
+}
+
+test('from a fresh install and a statement to the right figure, and back with one undo', async ({ app }) => {
+  await start(app, statement());
+  await expect(tick(app, /Use the balance of Jan 6/)).toBeChecked();
+  await expect(tick(app, /Ironworks Gym/)).not.toBeChecked();
+  await expect(tick(app, /Acme Logistics Payroll in the file/)).not.toBeChecked();
+  await expect(app.text(/Freshway/)).toHaveCount(0);
+
+  await app.tap('Check and correct Talkwave');
+  await expect(app.sheet.getByText('TALKWAVE*88213 LAKESIDE')).toHaveCount(3);
+  await app.field('Name').fill('Phone');
+  await app.tap('Done');
+  await app.tap('Import');
+
+  // 480.00, less the phone's 40.00 and the electricity's highest 88.45 before payday, and the 50.00 buffer.
+  await expect(app.figure).toContainText('$301.55');
+  await expect(app.text('Imported: 3 bills added, balance updated.')).toBeVisible();
+  await expect(app.text('Phone').first()).toBeVisible();
+  await app.tap('Undo');
+  await expect(app.figure).toContainText('$450.00');
+});
+
+test('a second import adds nothing, and points out a new price', async ({ app, page }) => {
+  await start(app, statement());
+  await app.tap('Import');
+  await expect(app.figure).toContainText('$301.55');
+
+  await page.goto('/import');
+  await choose(app, statement(-44));
+  await expect(tick(app, /Talkwave.*\$40\.00 in your plan/)).toBeChecked();
+  await app.tap('Import');
+  await expect(app.text('Imported: 1 amount changed.')).toBeVisible();
+  await expect(app.figure).toContainText('$297.55');
+});
+
+test('a list of bills: a refusal, a question, and a row that cannot be read', async ({ app }) => {
+  await start(app, '%PDF-1.7');
+  await expect(app.text(/This is a PDF/)).toBeVisible();
+
+  await choose(app, 'Bill;Amount;Due date\nWater;30,50;09/01/2027\nGas;lots;10/01/2027');
+  await app.tap('9 January 2027');
+  await expect(app.text('“Gas”. “lots” is not an amount.')).toBeVisible();
+  await app.tap('Import');
+  await expect(app.figure).toContainText('$419.50');
+});
+
+test('a long file shows its progress', async ({ app, page }) => {
+  const rows = Array.from(
+    { length: 150_000 },
+    (_, row) => `2026-12-${10 + (row % 20)},SHOP ${row},-${row % 90}.50`,
+  );
+  await start(app, ['Date,Description,Amount', ...rows].join('\n'));
+  await expect(page.getByRole('progressbar', { name: 'Reading the file' })).toBeVisible();
+  await expect(app.text(/^150000 transactions/)).toBeVisible({ timeout: 60_000 });
+});

@@ -1,0 +1,123 @@
+import { fold } from './fold';
+import { civil, type Day, dayOf } from '../../calendar/day';
+import { MONTH_NAMES } from '../../calendar/day-format';
+import { remembering } from '../collections';
+import { type Question, quoted, type ReadOptions } from '../reading';
+
+/** What a cell means if the day comes first, and if the month does. Often they agree, or only one exists. */
+export interface DateCell {
+  dmy: Day | null;
+  mdy: Day | null;
+}
+
+/** How each month begins in English, German, French, Spanish, Italian, Dutch, Portuguese and the Nordics. */
+const MONTHS = [
+  /^(jan|ene|gen)/,
+  /^(feb|fev)/,
+  /^(mar|mrz|mrt|maa|maer)/,
+  /^(apr|avr|abr)/,
+  /^(may|mai|mag|mei|maj)/,
+  /^(jun|juin|giu)/,
+  /^(jul|juil|lug)/,
+  /^(aug|aou|ago)/,
+  /^(sep|set)/,
+  /^(oct|okt|ott|out)/,
+  /^nov/,
+  /^(dec|dez|dic|des)/,
+];
+const LONGEST_DATE = 48;
+const TIME = /(?:[\sT,]+|\s+at\s+)\d{1,2}[:h]\d\d.*$/;
+const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]* /;
+/** The day from which spreadsheets count, when a date column loses its format. */
+const SERIAL_ZERO = dayOf(1899, 12, 30);
+
+/** 1 to 12, or 0 for a word that is no month. */
+export const monthOf = (word: string) => MONTHS.findIndex((start) => start.test(word)) + 1;
+
+function realDay(yearText: string, month: number, date: number): Day | null {
+  const written = Number(yearText);
+  const year = yearText.length === 2 ? written + (written < 70 ? 2000 : 1900) : written;
+  if (!(year >= 1970 && year < 2200)) return null;
+  const day = dayOf(year, month, date);
+  return month >= 1 && month <= 12 && civil(day).date === date ? day : null;
+}
+
+const either = (dmy: Day | null, mdy = dmy) => (dmy === null && mdy === null ? null : { dmy, mdy });
+
+/** Null for anything but a whole date. A time after it is ignored. */
+export function readDateCell(cell: string): DateCell | null {
+  if (cell.length < 6 || cell.length > LONGEST_DATE) return null;
+  const text = cell.replace(TIME, '').replace(/^'|'$/g, '');
+  const packed = /^(\d{4})(\d\d)(\d\d)(?:\d{6})?$/.exec(text);
+  if (packed) return either(realDay(packed[1] ?? '', Number(packed[2]), Number(packed[3])));
+
+  const parts = fold(text)
+    .replace(WEEKDAY, '')
+    .replace(/(\d)(?:st|nd|rd|th|er)\b| (?:of|de)\b/g, '$1')
+    .match(/\d+|[^\d ]+/g);
+  if (parts?.length !== 3) return null;
+  const [first = '', second = '', third = ''] = parts;
+  const [a, b] = [Number(first), Number(second)];
+  if (Number.isNaN(a)) return either(realDay(third, monthOf(first), b));
+  const month = Number.isNaN(b) ? monthOf(second) : b;
+  // "1,234.56" has three runs of digits too.
+  if (!Number.isNaN(b) && !/^\d+([-/. ])\s?\d\d?\1\s?\d+\.?$/.test(text.replace(/[‐-―]/g, '-'))) {
+    if (!/^[a-z]+,? \d/i.test(text)) return null;
+  }
+  if (first.length === 4) return either(realDay(first, month, Number(third)));
+  const dmy = realDay(third, month, a);
+  return Number.isNaN(b) ? either(dmy) : either(dmy, realDay(third, a, b));
+}
+
+/** For a column that is known to hold dates. */
+export function readDateOrSerial(cell: string): DateCell | null {
+  return /^[3-6]\d{4}(?:[.,]\d+)?$/.test(cell)
+    ? either(SERIAL_ZERO + parseInt(cell, 10))
+    : readDateCell(cell);
+}
+
+function inWords(day: Day): string {
+  const { year, month, date } = civil(day);
+  return `${date} ${MONTH_NAMES[month - 1]} ${year}`;
+}
+
+type Order = keyof DateCell;
+const ORDERS: Order[] = ['dmy', 'mdy'];
+
+/**
+ * One day order for a whole column. `isLikely` can rule out an order that every cell allows.
+ * With a question, the days are read in the region's order.
+ */
+export function readDateColumn(
+  cells: readonly string[],
+  { format, answers }: ReadOptions,
+  isLikely: ((days: Day[]) => boolean)[] = [],
+): { dayIn: (cell: string) => Day | null; question: Question | null } {
+  const read = remembering(readDateOrSerial);
+  const texts = [...new Set(cells)].filter(read);
+  const daysIn = (order: Order) => texts.flatMap((text) => read(text)?.[order] ?? []);
+  const days = { dmy: daysIn('dmy'), mdy: daysIn('mdy') };
+
+  const tests = [
+    (order: Order) => days[order].length === Math.max(days.dmy.length, days.mdy.length),
+    // Dates with dots are written day first everywhere.
+    (order: Order) => order === 'dmy' && texts.every((text) => /^\d\d?\. ?\d\d?\./.test(text)),
+    ...isLikely.map((test) => (order: Order) => test(days[order])),
+  ];
+  const settled =
+    answers.dayOrder ?? tests.map((test) => ORDERS.filter(test)).find((it) => it.length === 1)?.[0];
+  const order = settled ?? (format.dateOrder === 'mdy' ? 'mdy' : 'dmy');
+  const dayIn = (cell: string) => read(cell)?.[order] ?? null;
+
+  for (const text of settled ? [] : texts) {
+    const { dmy = null, mdy = null } = read(text) ?? {};
+    if (dmy === null || mdy === null || dmy === mdy) continue;
+    const choices: Question['choices'] = [
+      { label: inWords(dmy), answers: { dayOrder: 'dmy' } },
+      { label: inWords(mdy), answers: { dayOrder: 'mdy' } },
+    ];
+    if (order === 'mdy') choices.reverse();
+    return { dayIn, question: { text: `Which day is ${quoted(text)} in this file?`, choices } };
+  }
+  return { dayIn, question: null };
+}

@@ -1,0 +1,90 @@
+import type { Field } from './list-columns';
+import { readDatesOfMonth, readRepeatCell } from './repeat-cell';
+import { civil, clampedDay, type Day, toIso } from '../../calendar/day';
+import { readDay } from '../../input';
+import { MAX_COUNT, type Repeat, type Rule } from '../../records';
+import { monthOf } from '../cells/date-cell';
+import { fold } from '../cells/fold';
+import { quoted } from '../reading';
+import { ruleFromDay } from '../rule-from';
+
+/** A row cannot be read. The message is for the user. */
+export class RowProblem extends Error {}
+
+export interface RowReader {
+  cell(field: Field): string;
+  dayIn(cell: string): Day | null;
+  today: Day;
+}
+
+const MONTHLY: Repeat = { every: 1, unit: 'month' };
+
+/** "15/01" or "15 Jan" as a whole date. */
+export const withYear = (cell: string, year: number) =>
+  cell.replace(/\.$/, '') + (/[-/.]/.exec(cell)?.[0] ?? ' ') + year;
+
+export function dayFrom({ dayIn, today }: RowReader, cell: string): Day {
+  const day = dayIn(cell);
+  if (day === null) throw new RowProblem(cell ? `${quoted(cell)} is not a date.` : 'It has no due date.');
+  const reading = readDay(toIso(day), today);
+  if ('error' in reading) throw new RowProblem(`${quoted(cell)}: ${reading.error}`);
+  return day;
+}
+
+export function wholeNumberFrom(cell: string, least: number, most: number): number | undefined {
+  if (cell === '') return undefined;
+  const number = Number(cell.replace(',', '.'));
+  if (Number.isInteger(number) && number >= least && number <= most) return number;
+  throw new RowProblem(`${quoted(cell)} is not a number from ${least} to ${most}.`);
+}
+
+/** The first date and the repeat, from a whole date, a day and month, or only a day of the month. */
+function startOf(row: RowReader, repeat: Repeat | null): Pick<Rule, 'first' | 'repeat'> {
+  const cell = row.cell('date');
+  const { year, month } = civil(row.today);
+  const dates = readDatesOfMonth(cell);
+  if (dates.length === 0) {
+    // Without a year, "15 Jan" is the next one, unless it has only just passed.
+    const days = [year - 1, year, year + 1].map((it) => row.dayIn(withYear(cell, it)));
+    const first = days.find((day) => day !== null && day > row.today - 31);
+    return { first: row.dayIn(cell) === null && first ? first : dayFrom(row, cell), repeat };
+  }
+  if (repeat && (repeat.unit !== 'month' || repeat.every > 1)) {
+    throw new RowProblem(`With this repeat it needs a whole date, not only ${quoted(cell)}.`);
+  }
+  const first = clampedDay(year, month - 1, Math.min(...dates));
+  const rule = ruleFromDay(
+    { first, repeat: { ...MONTHLY, on: repeat?.on ?? { dates } }, shift: 'none' },
+    row.today,
+    null,
+  );
+  return { first: rule?.first ?? first, repeat: repeat && (rule?.repeat ?? repeat) };
+}
+
+export function ruleOf(row: RowReader): Rule {
+  const { cell } = row;
+  const repeat =
+    cell('repeat') === '' || /^(?:yes|y|true)$/i.test(cell('repeat'))
+      ? MONTHLY
+      : readRepeatCell(cell('repeat'));
+  if (repeat === undefined) {
+    throw new RowProblem(
+      `${quoted(cell('repeat'))} is not a repeat. Write it like “Monthly” or “Every 2 weeks”.`,
+    );
+  }
+  const shift = (['none', 'earlier', 'later'] as const).find((it) => it === (fold(cell('shift')) || 'none'));
+  if (!shift) throw new RowProblem(`${quoted(cell('shift'))} is not a shift. Write “earlier” or “later”.`);
+  const monthsOff = [...new Set(fold(cell('monthsOff')).split(' ').filter(Boolean).map(monthOf))];
+  if (monthsOff.includes(0) || monthsOff.length > 11) {
+    throw new RowProblem(
+      `${quoted(cell('monthsOff'))} is not a list of months off. Write it like “Feb Mar”.`,
+    );
+  }
+  return {
+    ...startOf(row, repeat),
+    shift,
+    until: cell('until') ? dayFrom(row, cell('until')) : undefined,
+    count: wholeNumberFrom(cell('count'), 1, MAX_COUNT),
+    monthsOff: monthsOff.length > 0 ? monthsOff : undefined,
+  };
+}

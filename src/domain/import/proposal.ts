@@ -1,0 +1,25 @@
+import type { Day } from '../calendar/day';
+import type { Cents } from '../money/money-format';
+import type { Rule, Series } from '../records';
+
+/** A bill or an income that a file suggests. Nothing is saved until the user confirms it. */
+export interface Proposal extends Partial<Pick<Series, 'autopay' | 'reminderLeadDays' | 'note'>> {
+  kind: Series['kind'];
+  name: string;
+  amountCents: Cents;
+  /** It starts at the first occurrence that the file does not show as paid. */
+  rule: Rule;
+  /** What it was inferred from, oldest first, with positive amounts. A list has none. */
+  payments: { day: Day; cents: Cents; payee: string }[];
+  varies?: boolean;
+  /** Its latest payment is missing, or so many that it seems to have ended. */
+  lapse?: 'missed' | 'stopped';
+  /** Regular money in, with nothing to say that it is pay. */
+  isUnsure?: boolean;
+  saveUp?: boolean;
+  main?: boolean;
+  /** Open occurrences with a date and an amount of their own. */
+  singles?: { date: Day; cents: Cents }[];
+  /** The rule's dates, before any shift, that are settled or stand among the singles. */
+  leftOut?: Day[];
+}

@@ -1,0 +1,168 @@
+import type { Layout } from './layout';
+import { directionOf, type Entry } from './signs';
+import type { Day } from '../../calendar/day';
+import type { Cents } from '../../money/money-format';
+import { isBlankAmount, markerOf, readAmountCell } from '../cells/amount-cell';
+import { anyWord, fold } from '../cells/fold';
+import { cellAt, type TableRow } from '../cells/table';
+import { count, remembering, sample } from '../collections';
+import { type Problem, quoted, visit, type Work } from '../reading';
+
+export interface CsvEntry extends Entry {
+  fee: Cents;
+}
+
+export interface CsvRows {
+  /** In the file's order. */
+  entries: CsvEntry[];
+  /** Totals and balances. */
+  summaries: TableRow[];
+  problems: Problem[];
+  accounts: Set<string>;
+  currencies: Set<string>;
+}
+
+/** The day of a pending row that has none. */
+export const UNDATED = Infinity;
+
+const PENDING = anyWord(
+  'pending|processing|authori[sz]\\w+|uncleared|hold|\\w*vorgemerkt|offen|en attente|pendiente|reserv\\w+',
+);
+const NEVER_MOVED = anyWord(
+  'declined|reverted|failed|cancell?ed|denied|rejected|voided|abgelehnt|storniert|annule',
+);
+/** The whole description of a row that sums up. "Total Gym" and "Balance transfer" are transactions. */
+const SUMMARY =
+  /^(?:(?:opening|closing|beginning|starting|ending|previous|final|statement|ledger|available) balance|balance (?:brought|carried|forward|[bc]\/f|as (?:of|at))|(?:anfangs|end)saldo|(?:alter|neuer) kontostand|saldo (?:inicial|final|anterior|iniziale|finale)|(?:ancien|nouveau) solde|solde (?:au|initial|final))|^(?:(?:sub|grand )?totals?|balance|summe?|saldo|kontostand):?$/i;
+const TOTAL = /total|\bsumm?e?\b|balance|saldo|solde|kontostand|gesamt|totaal/i;
+
+/** Joins up a description that a delimiter split. Null when a row is too wide for another reason. */
+function toUsualWidth(row: TableRow, { width, payee, descriptions }: Layout): TableRow | null {
+  const surplus = row.cells.length - width;
+  if (surplus <= 0) return row;
+  const start = descriptions[0] ?? payee;
+  const parts = start === undefined ? [] : row.cells.slice(start, start + surplus + 1);
+  if (start === undefined || !parts.slice(1).every((part) => /[a-z]/i.test(part))) {
+    return row.cells.slice(width).some(Boolean) ? null : row;
+  }
+  const cells = [...row.cells];
+  cells.splice(start, parts.length, parts.join(', '));
+  return { ...row, cells };
+}
+
+/** Gives a row's amount, undefined when it has none, or the cell that cannot be read. */
+function amountReader({ body, amount, moneyIn, moneyOut, decimalMark }: Layout) {
+  // Whichever sign a column usually has is its own direction, and the other sign is a reversal.
+  const usualSign = (column: number | undefined) => {
+    const values = sample(
+      body.filter((row) => cellAt(row, column)),
+      200,
+    ).map((row) => readAmountCell(cellAt(row, column), decimalMark) ?? 0);
+    return count(values, (cents) => cents < 0) > count(values, (cents) => cents > 0) ? -1 : 1;
+  };
+  const parts =
+    amount === undefined
+      ? [
+          { column: moneyIn, sign: usualSign(moneyIn) },
+          { column: moneyOut, sign: -usualSign(moneyOut) },
+        ]
+      : [{ column: amount, sign: 1 }];
+  return (row: TableRow): Cents | string | undefined => {
+    let total: Cents | undefined;
+    for (const { column, sign } of parts) {
+      const cell = cellAt(row, column);
+      const cents = readAmountCell(cell, decimalMark);
+      if (cents !== null) total = (total ?? 0) + sign * cents;
+      else if (!isBlankAmount(cell)) return cell;
+    }
+    return total;
+  };
+}
+
+function joined({ cells }: TableRow, columns: number[]): string {
+  let text = '';
+  for (const column of columns) if (cells[column]) text += text ? ` | ${cells[column]}` : cells[column];
+  return text;
+}
+
+function wordsOf(row: TableRow, layout: Layout, isMoneyIn: boolean): Pick<Entry, 'payee' | 'details'> {
+  const named = (isMoneyIn && cellAt(row, layout.payer)) || cellAt(row, layout.payee);
+  const description = joined(row, layout.descriptions);
+  const details = joined(row, layout.details);
+  return named
+    ? { payee: named, details: `${description} ${details}` }
+    : { payee: description || details, details };
+}
+
+export function* readCsvRows(
+  layout: Layout,
+  dayIn: (cell: string) => Day | null,
+  shares: [number, number],
+): Work<CsvRows> {
+  const { body, dates, decimalMark } = layout;
+  const found: CsvRows = {
+    entries: [],
+    summaries: [],
+    problems: [],
+    accounts: new Set(),
+    currencies: new Set(),
+  };
+  const { entries } = found;
+  const amountOf = amountReader(layout);
+  const directionIn = remembering(directionOf);
+  const saysPending = remembering((cell) => PENDING.test(fold(cell)));
+  const saysNeverMoved = remembering((cell) => NEVER_MOVED.test(fold(cell)));
+  const heading = layout.header[dates[0] ?? 0];
+  const firstMoneyColumn = layout.amount ?? Math.min(layout.moneyIn ?? Infinity, layout.moneyOut ?? Infinity);
+
+  /** Gives the cause when the row cannot be read. */
+  function readRow(row: TableRow): string | void {
+    const dateCell = cellAt(row, dates[0]);
+    const status = cellAt(row, layout.status);
+    if (dateCell === heading || (status && saysNeverMoved(status))) return;
+
+    const cents = amountOf(row);
+    const { payee, details } = wordsOf(row, layout, typeof cents === 'number' && cents > 0);
+    let day = dayIn(dateCell);
+    const isPending = (status !== '' && saysPending(status)) || (day === null && saysPending(dateCell));
+    if (day === null && (isPending || !dateCell)) {
+      day = dates.map((column) => dayIn(cellAt(row, column))).find((it) => it !== null) ?? null;
+    }
+    const isTransaction = day !== null || isPending;
+    const isTotal =
+      !isTransaction && (TOTAL.test(dateCell || payee || row.cells.join(' ')) || !(dateCell + payee));
+    if (isTotal || SUMMARY.test(payee)) return void found.summaries.push(row);
+
+    const previous = entries.at(-1);
+    if (cents === undefined) {
+      // A description that runs on to a row of its own says who was paid.
+      if (previous && !isTransaction && !dateCell) previous.payee += `  ${payee}`;
+      return isTransaction && row.cells.length <= firstMoneyColumn ? 'It has no amount.' : undefined;
+    }
+    if (typeof cents === 'string') return isTransaction ? `${quoted(cents)} is not an amount.` : undefined;
+    if (!isTransaction && dateCell) return `${quoted(dateCell)} is not a date.`;
+
+    // Some banks date only the first row of a day. Above the first date, a row is still pending.
+    day ??= isPending ? UNDATED : (previous?.day ?? UNDATED);
+    const balance = readAmountCell(cellAt(row, layout.balance), decimalMark);
+    if (layout.account !== undefined) found.accounts.add(cellAt(row, layout.account));
+    if (cellAt(row, layout.currency)) found.currencies.add(cellAt(row, layout.currency));
+    entries.push({
+      day,
+      cents,
+      payee,
+      details,
+      pending: balance === null && (isPending || day === UNDATED),
+      balance,
+      direction: markerOf(cellAt(row, layout.amount)) || directionIn(cellAt(row, layout.direction)),
+      fee: layout.fee === undefined ? 0 : Math.abs(readAmountCell(cellAt(row, layout.fee), decimalMark) ?? 0),
+    });
+  }
+
+  yield* visit(body, shares, (written) => {
+    const row = toUsualWidth(written, layout);
+    const cause = row ? readRow(row) : 'It has more columns than the other rows.';
+    if (cause) found.problems.push({ where: `Line ${written.line}`, text: cause });
+  });
+  return found;
+}

@@ -1,0 +1,96 @@
+import type { Columns } from './columns';
+import { followsUnsigned, runningSign } from './running-balance';
+import { type DecimalMark, readAmountCell } from '../cells/amount-cell';
+import { cellAt, type TableRow } from '../cells/table';
+import { best, count } from '../collections';
+
+/** Money is one signed column, or one for each direction. */
+export interface MoneyColumns {
+  amount?: number;
+  moneyIn?: number;
+  moneyOut?: number;
+  /** No heading says which of the two is which. */
+  isGuessedPair?: boolean;
+  balance?: number;
+}
+
+const centsAt = (row: TableRow, column: number | undefined, mark: DecimalMark) =>
+  readAmountCell(cellAt(row, column), mark);
+
+/** Nearly every row has an amount in just one of the two. */
+function takeTurns({ run }: Columns, a: number, b: number, mark: DecimalMark): boolean {
+  const isUsed = (column: number) => run.some((row) => centsAt(row, column, mark));
+  return (
+    count(run, (row) => !centsAt(row, a, mark) !== !centsAt(row, b, mark)) >= run.length * 0.9 &&
+    isUsed(a) &&
+    isUsed(b)
+  );
+}
+
+/** Tells amount, balance, money in and money out apart by their values alone. */
+function byValues(columns: Columns, numeric: number[], mark: DecimalMark): MoneyColumns {
+  const { run, valuesOf } = columns;
+  // Cheque and account numbers are numbers too, but have no decimals and no sign.
+  const likeMoney = numeric.filter((column) => valuesOf(column).some((cell) => /[.,]\d|[-−($£€]/.test(cell)));
+  const money =
+    likeMoney.length > 0 ? likeMoney : numeric.filter((it) => valuesOf(it).every((cell) => cell.length < 8));
+  const pairs = numeric
+    .filter((out) => numeric.includes(out + 1) && (money.includes(out) || money.includes(out + 1)))
+    .filter((out) => takeTurns(columns, out, out + 1, mark))
+    .map((moneyOut): MoneyColumns => ({ moneyOut, moneyIn: moneyOut + 1, isGuessedPair: true }));
+  const dense = money.filter((column) => count(run, (row) => cellAt(row, column)) >= run.length * 0.9);
+  const hasMinus = (column: number) => valuesOf(column).some((cell) => /[-−(]/.test(cell));
+  const options = [...pairs, ...dense.map((amount): MoneyColumns => ({ amount }))];
+
+  const withBalances = options.slice(0, 8).flatMap((option) => {
+    const { amount, moneyIn, moneyOut } = option;
+    const others = money.filter((it) => ![amount, moneyIn, moneyOut].includes(it));
+    return others.slice(0, 8).map((balance) => {
+      const steps = run.map((row) => ({
+        cents:
+          centsAt(row, amount, mark) ?? (centsAt(row, moneyIn, mark) || centsAt(row, moneyOut, mark) || 0),
+        balance: centsAt(row, balance, mark),
+      }));
+      return {
+        columns: { ...option, balance },
+        fit: runningSign(steps) > 0 ? 2 : Number(followsUnsigned(steps)),
+      };
+    });
+  });
+  const explained = best(withBalances, ({ fit }) => fit);
+  if (explained?.fit) return explained.columns;
+  return pairs[0] ?? { amount: dense.find(hasMinus) ?? dense[0] };
+}
+
+export function moneyColumns(columns: Columns, mark: DecimalMark): MoneyColumns {
+  const { header, headed, numeric, valuesOf } = columns;
+  const isNumeric = (column: number | undefined) => column !== undefined && numeric.includes(column);
+  const balances = headed('balance').filter(isNumeric);
+  const balance =
+    balances.find((it) => !/open|begin|start|avail|init/i.test(header[it] ?? '')) ?? balances[0];
+  const others = numeric.filter((column) => column !== balance);
+
+  const mayBeMoney = (column: number) => isNumeric(column) || valuesOf(column).length === 0;
+  const [moneyIn, moneyOut] = [headed('moneyIn').find(mayBeMoney), headed('moneyOut').find(mayBeMoney)];
+  if (moneyIn !== undefined && moneyOut !== undefined && [moneyIn, moneyOut].some(isNumeric)) {
+    return { moneyIn, moneyOut, balance };
+  }
+
+  // "Payments" is money out beside "Deposits", and money in beside "Charges".
+  const side = [moneyOut, moneyIn].find(isNumeric);
+  const partner =
+    side === undefined ? undefined : others.find((it) => it !== side && takeTurns(columns, side, it, mark));
+  if (partner !== undefined) {
+    return side === moneyOut
+      ? { moneyOut, moneyIn: partner, balance }
+      : { moneyIn, moneyOut: partner, balance };
+  }
+
+  const amounts = headed('amount', 'either').filter(isNumeric);
+  const amount =
+    amounts.find((it) => /^net\b/i.test(header[it] ?? '')) ?? best(amounts, (it) => valuesOf(it).length);
+  if (amount !== undefined) return { amount, balance };
+  if (side !== undefined) return side === moneyOut ? { moneyOut, balance } : { amount: side, balance };
+  const guessed = byValues(columns, others, mark);
+  return { ...guessed, balance: balance ?? guessed.balance };
+}

@@ -1,0 +1,63 @@
+import { Parser } from 'saxen';
+
+import { checkRowCount, FileRefusal, type Work } from '../reading';
+
+export type Fields = Partial<Record<string, string>>;
+
+export interface OfxRecords {
+  records: { tag: string; fields: Fields }[];
+  /** The values outside any record, such as the currency. */
+  file: Fields;
+  accounts: Set<string>;
+}
+
+/** The aggregates whose values are kept together. */
+const RECORDS = new Set(['STMTTRN', 'STMTTRNP', 'LEDGERBAL', 'AVAILBAL']);
+const RECORD_ENDS = new Set([...RECORDS, 'BANKTRANLIST'].map((tag) => `_${tag}`));
+const CHARACTERS_PER_PAUSE = 250_000;
+const DAMAGED = 'This file is damaged, or stops part of the way through. Download it again.';
+
+/**
+ * OFX 1 is SGML that closes only its aggregates, and OFX 2 is XML. Banks mix the two and leave tags empty.
+ * So the XML parser gets `</A>` as the start tag `<_A>`, and has no nesting to object to.
+ */
+function asStartTags(text: string): string {
+  return text.replaceAll('</', '<_').replace(/<(?![A-Za-z_][\w.]* ?\/?>|[!?]|OFX )/g, '&lt;');
+}
+
+export function* readOfxRecords(text: string, share: number): Work<OfxRecords> {
+  const found: OfxRecords = { records: [], file: {}, accounts: new Set() };
+  const { records, file, accounts } = found;
+  let fields = file;
+  let tag = '';
+  let isWhole = false;
+
+  function keep(value: string) {
+    if (!value) return;
+    fields[tag] = value;
+    if (tag === 'ACCTID' && fields === file) accounts.add(value);
+  }
+  const parser = new Parser()
+    .on('openTag', (name) => {
+      tag = name.toUpperCase();
+      if (RECORDS.has(tag)) records.push({ tag, fields: (fields = {}) });
+      else if (RECORD_ENDS.has(tag)) fields = file;
+      else if (tag === 'CCSTMTRS') file.ACCTTYPE = 'CREDITLINE';
+      else if (tag === '_OFX') isWhole = true;
+    })
+    .on('text', (value, decodeEntities) => keep(decodeEntities(value.trim())))
+    .on('cdata', (value) => keep(value.trim()))
+    .on('error', () => {
+      throw new FileRefusal(DAMAGED);
+    });
+
+  for (let start = 0, end; start < text.length; start = end) {
+    yield (share * start) / text.length;
+    end = text.indexOf('<', start + CHARACTERS_PER_PAUSE);
+    if (end < 0) end = text.length;
+    parser.write(asStartTags(text.slice(start, end)));
+    checkRowCount(records.length);
+  }
+  if (!isWhole) throw new FileRefusal(DAMAGED);
+  return found;
+}

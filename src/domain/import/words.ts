@@ -1,0 +1,47 @@
+import { anyWord } from './cells/fold';
+
+// What the words of a transaction say about it. They match folded text, and none names a bank.
+
+export const PAY = anyWord(
+  'payroll|salary|salaries|wages?|paycheck|paycheque|net pay|dir(?:ect)? ?dep(?:osit)?|pension|benefits?',
+  'soc sec|social security|ssa|ssi|dwp|universal credit|centrelink|child support|ccb|cpp|oas|annuity',
+  'gehalt|lohn|bezuge|rente|kindergeld|salaire|paie|retraite|nomina|salario|sueldo|stipendio|salaris|loon|lon|mzda|wynagrodzenie',
+);
+
+export const REFUND = anyWord(
+  'refund\\w*|rfnd|reversal|reversed|returned|return|unpaid|chargeback|cash ?back|rebate|reimburs\\w+|expenses',
+  '\\w*erstattung|ruck\\w+|storno|rembours\\w*|devolucion|reembolso|rimborso|terug\\w+',
+);
+
+/** Money in that is the user's own, borrowed, or up to someone's goodwill. */
+export const NOT_EARNED = anyWord(
+  'transfer|xfer|tfr|trf|trnsfr|etransfer|savings?|saver|checking|chequing|chk|sav|isa|pot|vault|top ?up|round ?ups?|own account',
+  'interest|dividend|rewards?|overdraft|loan|advance|atm|cash|mobile deposit|che(?:ck|que) deposit|zelle|venmo|paypal|bizum',
+  'umbuchung|ubertrag|\\w*sparkonto|tagesgeld|zinsen|epargne|livret|interets|traspaso|ahorro|giroconto|spaar\\w*',
+);
+
+export const COMPANY = anyWord('ltd|limited|inc|llc|llp|plc|corp|pty|gmbh|ag|sarl|sas|srl|spa|bv|sl');
+
+/** How a card statement shows the payment that it received. */
+export const CARD_REPAID = anyWord(
+  '(?:payment|pymt|pmt|paiement)\\b.{0,20}\\b(?:thank ?you|thanks|merci)|autopay (?:payment|pymt)|^payment received$',
+);
+
+export const SPENDING = anyWord(
+  'purchase|pos|card payment|debit card|contactless|withdrawal|fee|kartenzahlung|achat|compra',
+);
+
+/** Collected or sent on a schedule, or owed to the kind of business that sends bills. */
+export const BILL = anyWord(
+  'direct debit|dd|d d|ddr|standing order|sto|auto ?pay|recurring|pre ?auth\\w* (?:debit|payment)|pad|ach|ppd|bill ?pay\\w*|bpay|bill',
+  '\\w*lastschrift|dauerauftrag|prlv|prelevement|recibo|adeudo|incasso|sdd|domicili\\w+',
+  'rent|mortgage|mtg|lease|loan|finance|credit card|crd|insurance|ins|assurance|premium|subscription|membership|tuition|child ?care|day ?care|nursery',
+  'electric\\w*|energy|power|water|sewer|hydro|utilit\\w+|council|tax|rates|licen[cs]e|broadband|internet|wireless|telecom\\w*|hoa',
+  'miete|strom|\\w*versicherung|stadtwerke|\\w*beitrag|loyer|alquiler|seguros?|huur|affitto',
+);
+
+export const SHOPPING = anyWord(
+  'atm|cash|geldautomat|bargeld\\w*|retrait|cajero|grocer\\w*|super ?market\\w*|supermercado|supercenter|superstore|market|mart|foods?',
+  'coffee|cafe|espresso|bakery|restaurants?|pizza\\w*|burgers?|sushi|tacos?|grill|diner|deli|kitchen|takeaway|eats|bar|pub|liquor',
+  'fuel|petrol|gas station|service station|pharmacy|chemist|barbers?|salon|cinema|taxi|trip|mktp|marketplace|dining|eating out',
+);

@@ -1,0 +1,57 @@
+import { readFileSync, statSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import countryToCurrency from 'country-to-currency';
+
+import { fromIso, localDay } from '@/domain/calendar/day';
+import { HOLIDAY_REGIONS } from '@/domain/calendar/working-days';
+import { makeFormat } from '@/domain/format';
+import { readFile } from '@/domain/import/read-file';
+import { type Answers, checkFileSize, finish } from '@/domain/import/reading';
+
+import { report } from './report';
+
+const USAGE =
+  'Usage: npm run -s read-statement -- [--locale en-GB] [--today YYYY-MM-DD] [--day-order dmy|mdy] [--spending negative|positive] FILE';
+const CURRENCY_OF: Partial<Record<string, string>> = countryToCurrency;
+
+function choice<Value>(given: string | undefined, values: Record<string, Value>): Value | undefined {
+  if (given !== undefined && !Object.hasOwn(values, given)) throw new Error(USAGE);
+  return given === undefined ? undefined : values[given];
+}
+
+function main() {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      locale: { type: 'string', default: 'en-US' },
+      today: { type: 'string' },
+      'day-order': { type: 'string' },
+      spending: { type: 'string' },
+    },
+  });
+  const [file] = positionals;
+  const today = values.today === undefined ? localDay(new Date()) : fromIso(values.today);
+  if (file === undefined || positionals.length > 1 || today === null) throw new Error(USAGE);
+  const answers: Answers = {
+    dayOrder: choice(values['day-order'], { dmy: 'dmy', mdy: 'mdy' } as const),
+    spending: choice(values.spending, { negative: -1, positive: 1 } as const),
+  };
+  const { region = '' } = new Intl.Locale(values.locale).maximize();
+  const holidays = HOLIDAY_REGIONS.find((it) => it === region) ?? null;
+  const format = makeFormat(values.locale, CURRENCY_OF[region] ?? 'USD', today);
+
+  // npm runs scripts from the project's root, and says where the user was.
+  const path = resolve(process.env.INIT_CWD ?? '.', file);
+  checkFileSize(statSync(path).size);
+  const contents = finish(readFile(readFileSync(path), { format, holidays, answers }));
+  console.log(JSON.stringify(report(contents, holidays)));
+}
+
+try {
+  main();
+} catch (error) {
+  console.error((error as Error).message);
+  process.exitCode = 1;
+}
