@@ -33,6 +33,8 @@ export function MoneyMovedSheet({ way }: { way: keyof typeof WAYS }) {
   const { record } = useActions();
   const { title, label, verb, command } = WAYS[way];
 
+  const typedToday = household.account.typed.day === format.today;
+
   const form = useForm({
     initial: { amount: '', name: '' },
     parse: ({ amount, name }, need) =>
@@ -76,6 +78,9 @@ export function MoneyMovedSheet({ way }: { way: keyof typeof WAYS }) {
       <AmountField
         autoFocus={expected.length === 0}
         label={expected.length > 0 ? 'Or other money' : 'Amount'}
+        hint={
+          way === 'in' && typedToday ? 'Only money that was not in the balance you typed today.' : undefined
+        }
         {...form.field('amount')}
         onSubmitEditing={form.submit}
       />
