@@ -158,10 +158,12 @@ export function readAmount(sheet: Sheet, next?: Instalment): { field: Field<Cent
   if (next) return { field: fieldOf(next.cents, false, chips), nothingToPay: false };
 
   const [best, second] = ranked;
+  // With autopay, "no payment is required" means only that none need be sent.
+  const excused = sheet.notices.has('nothingToPay') && !sheet.notices.has('autopay');
   if (!best || best.score <= 1) {
-    return { field: fieldOf<Cents>(null, false, chips), nothingToPay: sheet.notices.has('nothingToPay') };
+    return { field: fieldOf<Cents>(null, false, chips), nothingToPay: excused };
   }
-  if (best.value <= 0 || (sheet.notices.has('nothingToPay') && best.role !== 'due')) {
+  if (best.value <= 0 || (excused && best.role !== 'due')) {
     // An account in credit still pays its monthly direct debit.
     const regular = ranked.find(
       ({ role, value }) => value > 0 && (role === 'collected' || role === 'instalment'),

@@ -5,7 +5,6 @@ import { pairUp } from './layout/pairing';
 import { type Sheet, type Span, spanOf } from './layout/sheet';
 import { type Candidate, fieldOf, LEGIBLE, rank } from './ranking';
 import type { Field } from './reading';
-import type { Instalment } from './schedule';
 import { datesFromTerms } from './terms';
 import type { Order, PrintedDate } from './text/dates';
 
@@ -83,7 +82,7 @@ function printedCandidates(dates: Dated[], order: Order, issued: Day | undefined
   });
 }
 
-export function readDueDate(sheet: Sheet, dayOrder: DayOrder, today: Day, next?: Instalment): Field<Day> {
+export function readDueDate(sheet: Sheet, dayOrder: DayOrder, today: Day): Field<Day> {
   const dates = labelledDates(sheet);
   const issue = issueDate(dates, today);
   const read = (order: Order) => {
@@ -106,7 +105,7 @@ export function readDueDate(sheet: Sheet, dayOrder: DayOrder, today: Day, next?:
   if (other?.likely && !chosen.likely) [chosen, other] = [other, chosen];
 
   const [best, second] = chosen.ranked;
-  if (next) return fieldOf(next.day, next.day === best?.value, chosen.ranked);
+
   if (!best) return fieldOf<Day>(null, false, []);
 
   const swapped = other && best.date?.[other.order];

@@ -93,6 +93,7 @@ describe('the amount', () => {
     ['Total du 01/10/2027 au 31/10/2027 40,00\nTotal TTC 62,15', 6215],
     ['Zu zahlender Betrag: 62,15 EUR', 6215],
     ['Rechnungsbetrag 940,00\nAbzüglich Abschläge -877,85\nNachzahlung 62,15', 6215],
+    ['New balance $62.15\nYou are enrolled in autopay, so no payment is required', 6215],
     ['Amount due $10,000,000.00', null],
     ['Account number 44102287', null],
   ])('%j', (text, cents) => {
@@ -165,6 +166,9 @@ describe('the due date, on 20 November 2027', () => {
     ['Date 11/15/2027\nAccounts 30 days past due pay interest', null],
     ['Date 11/15/2027\nNext meter reading 12/14/2027', null],
     ['Sun Energy\nPage 1/4\nCall us 24/7', null],
+    ['Date 11/15/2027\nCollect it from reception', null],
+    ['Due 1204/2027', '2027-12-04'],
+    ['Due 12/0412027', '2027-12-04'],
     ['Due 02/30/2028', null],
   ])('%j', (text, date) => {
     expect(proposal(read(text)).dueDate).toBe(date);
@@ -207,6 +211,8 @@ describe('the biller', () => {
     ['# Northfield\n# Gas & Electric\nAccount 12345', 'Northfield Gas & Electric'],
     ['Studio 54 Fitness LLC\n8 Main St', 'Studio 54 Fitness LLC'],
     ['1st Choice Plumbing\n8 Main St', '1st Choice Plumbing'],
+    ['# V O L T A R A\nYour bill', 'Voltara'],
+    ['# NVOICE\nHalden Glassworks', 'Halden Glassworks'],
     ['# K2\nYour bill\nk2.co.uk', 'K2'],
     ['Greater Northfield Regional Water and Sewer Authority', 'Greater Northfield Regional Water and'],
     ['Invoice\nAccount number\nThank you', null],

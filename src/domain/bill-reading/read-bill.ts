@@ -4,6 +4,7 @@ import { dayOrderOf } from './day-order';
 import { readDueDate } from './due-date';
 import { sheetOf } from './layout/sheet';
 import type { Page } from './page';
+import { fieldOf } from './ranking';
 import type { BillReading, ReadingContext } from './reading';
 import { nextInstalment } from './schedule';
 
@@ -13,9 +14,17 @@ const YEAR = 365;
 export function readBill(page: Page, { today, locale }: ReadingContext): BillReading {
   const sheet = sheetOf(page, today);
   const dayOrder = dayOrderOf(sheet, locale);
-  const instalment = nextInstalment(sheet, dayOrder.order, today);
+  const printed = readDueDate(sheet, dayOrder, today);
+  const next = nextInstalment(sheet, dayOrder.order, today);
+  // A yearly statement can ask for a balance before its new instalments start.
+  const instalment =
+    next && !(printed.value !== null && printed.value >= today && printed.value < next.day)
+      ? next
+      : undefined;
+  const dueDate = instalment
+    ? fieldOf(instalment.day, printed.value === instalment.day, printed.runnersUp)
+    : printed;
   const { field: amountCents, nothingToPay } = readAmount(sheet, instalment);
-  const dueDate = readDueDate(sheet, dayOrder, today, instalment);
   return {
     biller: readBiller(sheet),
     amountCents,

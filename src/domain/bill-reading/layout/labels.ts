@@ -115,7 +115,9 @@ export function findLabels<T extends Valued>(
   };
   for (const cell of [...labels.keys()].filter(isHeading)) {
     join(stacked(sheet, cell, -1, 0.7), cell);
-    join(cell, stacked(sheet, cell, 1, 0.7));
+    const below = stacked(sheet, cell, 1, 0.7);
+    // One with a label of its own has its turn.
+    if (below && !labels.has(below)) join(cell, below);
   }
   return [...labels.values()].flat();
 }

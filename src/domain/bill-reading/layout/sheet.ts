@@ -60,7 +60,7 @@ function legibleLines(page: Page): Line[] {
 function contentOf(text: string, today: Day) {
   const hasDigits = /\d/.test(text);
   const folded = fold(text);
-  const mended = hasDigits ? fold(mendDigits(text)) : folded;
+  const mended = hasDigits && /[a-z]/.test(folded) ? fold(mendDigits(text)) : folded;
   const dates = hasDigits ? findDates(mended, today) : [];
   const figures = hasDigits ? findFigures(dates.reduce(blank, mended)) : [];
   return { folded: mended, phrases: findPhrases(text, folded), dates, figures };
@@ -78,10 +78,12 @@ export function sheetOf(page: Page, today: Day): Sheet {
       const { folded, phrases, dates, figures } = content;
       return { index, size, text, x, y, width, height, confidence, folded, phrases, dates, figures };
     });
+  // Specks on the paper are read as a letter or two.
+  const worded = cells.filter((cell) => cell.text.length > 3);
   return {
     width: Math.max(page.width, ...cells.map(rightOf)),
     height: Math.max(page.height, ...cells.map(bottomOf)),
-    textSize: median(cells.map((cell) => cell.size)),
+    textSize: median((worded.length > 0 ? worded : cells).map((cell) => cell.size)),
     cells,
     notices: new Set(cells.flatMap((cell) => cell.phrases.notice.map(({ role }) => role))),
   };
@@ -100,7 +102,7 @@ export function nearby({ cells }: Sheet, cell: Cell): Cell[] {
 /** The next cell in the same row, to the right (1) or the left (−1). */
 export function beside(sheet: Sheet, cell: Cell, side: 1 | -1): Cell | undefined {
   let next: Cell | undefined;
-  for (const step of [1, -1]) {
+  for (let step = -1; step <= 1; step += 2) {
     for (let count = 1; count < NEARBY; count++) {
       const other = sheet.cells[cell.index + step * count];
       if (!other || Math.abs(other.y - cell.y) > 2 * cell.height) break;

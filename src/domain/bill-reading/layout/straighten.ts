@@ -46,7 +46,7 @@ function slopeOf(lines: Line[]): number {
     }
   };
   search(0, steepest, COARSE_STEP);
-  search(best.slope, COARSE_STEP - FINE_STEP, FINE_STEP);
+  search(best.slope, COARSE_STEP / 2, FINE_STEP);
   return best.slope;
 }
 

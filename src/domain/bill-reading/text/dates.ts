@@ -30,6 +30,8 @@ const NAME_THEN_DAY = new RegExp(
 );
 const YEAR_FIRST = /(?<!\d)(20\d\d) ?([./-]) ?(\d\d?) ?\2 ?(\d\d?)(?!\d)/g;
 const YEAR_LAST = /(?<!\d[.,/]?)(\d\d?) ?([./-]) ?(\d\d?) ?[./-] ?((?:19|20)\d\d|\d\d(?![\dx]|[.,/-]\d{3}))/g;
+/** One of the two strokes was lost, or read as a 1. */
+const LOST_STROKE = /(?<![\d/])(\d\d)(?:1?(\d\d)\/|\/(\d\d)1?)(20\d\d)(?!\d)/g;
 const SPACED = /(?<![\d.,/] ?)(\d\d) (\d\d) (20\d\d)(?! ?\d)/g;
 const NO_YEAR = /(?<![\d/.,$£€-])(\d\d?)(?:\/(\d\d?)(?![\d%]|\/\d{1,2}(?![\dx]))|\.(\d\d?)\.(?= [a-z]))/g;
 
@@ -67,6 +69,9 @@ export function findDates(folded: string, today: Day): PrintedDate[] {
     for (const it of rest.matchAll(YEAR_FIRST)) add(it, it[1], Number(it[3]), Number(it[4]));
     for (const it of rest.matchAll(YEAR_LAST)) add(it, it[4], Number(it[3]), Number(it[1]), it[2]);
     for (const it of rest.matchAll(SPACED)) add(it, it[3], Number(it[2]), Number(it[1]), ' ');
+  }
+  if (rest.includes('/')) {
+    for (const it of rest.matchAll(LOST_STROKE)) add(it, it[4], Number(it[2] ?? it[3]), Number(it[1]), '/');
   }
   if (/[a-z]{3}/.test(rest) && ANY_MONTH.test(rest)) {
     // "Page 2 May 10, 2027" is no 2 May, so a form with its full year goes first.

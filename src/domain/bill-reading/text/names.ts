@@ -7,6 +7,8 @@ const legalForms = setOf(LEGAL_FORMS);
 const trades = setOf(TRADES);
 const titles = setOf(TITLES);
 const common = setOf(`${COMMON_WORDS} ${TITLES}`);
+// A stamp or a fancy initial often costs a heading its first letter.
+for (const word of [...common]) if (word.length >= 7) common.add(word.slice(1));
 const persons = setOf(PERSONS);
 const mailHosts = setOf(MAIL_HOSTS);
 
@@ -17,6 +19,7 @@ const POSTCODE =
   /(?<!\d)\d{5}(?:-\d{4})?(?!\d)|\b[a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2}\b|\b\d{4} ?[a-z]{2}\b|\b[a-z]\d[a-z] ?\d[a-z]\d\b/;
 /** What a recognizer makes of the emblem in front of a name. */
 const LOGO_SCRAPS = /^(?:\S{0,2}[^\wÀ-ž .&'’-]\S? |[^\wÀ-ž])+/;
+const SPACED_OUT = /^(?:[A-Z]{1,2} ){3,}[A-Z]{1,2}\b/;
 const SENTENCE = /^(?:[A-Za-z'’]+ [a-z'’]+,? [a-z]+,? [a-z]+ [a-z]|\d+[ .,/-]|\d{3})/;
 const TOWN_AND_STATE = /^[A-Za-z. ]{2,22}[, ] ?[A-Z]{2},? ?\d{5}/;
 const HOST =
@@ -57,7 +60,7 @@ export function hostsIn(folded: string): string[] {
 /** Also where the spaces between common words were lost. */
 function isCommon(word: string, depth = 0): boolean {
   if (common.has(word) || (depth > 0 && trades.has(word))) return true;
-  if (word.length < 6 || word.length > 30 || depth > 2) return false;
+  if (word.length < 5 || word.length > 30 || depth > 2) return false;
   for (let cut = Math.min(12, word.length - 2); cut >= 2; cut--) {
     if (common.has(word.slice(0, cut)) && isCommon(word.slice(cut), depth + 1)) return true;
   }
@@ -76,6 +79,7 @@ export function nameIn(source: string): Name | undefined {
   const start = source
     .slice(0, 80)
     .replace(LOGO_SCRAPS, '')
+    .replace(SPACED_OUT, (letters) => letters.replaceAll(' ', ''))
     .replace(/ L[il1]d(?=\.?$)/, ' Ltd');
   if (SENTENCE.test(start) || TOWN_AND_STATE.test(start)) return undefined;
   const end = fold(start).search(NAME_END);

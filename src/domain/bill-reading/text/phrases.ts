@@ -25,12 +25,14 @@ interface Entry {
   letters: string;
   topic: Topic;
   role: string;
+  /** It may have one letter wrong, added or missing. */
+  forgiving: boolean;
 }
 
 const KEY_LENGTH = 4;
 /** A phrase this long is no accident, even where the spaces around it were lost. */
 const UNMISTAKABLE = 8;
-/** A phrase this long may have one letter wrong, added or missing. */
+/** A phrase this long survives a slip. */
 const FORGIVING = 9;
 
 /** One slip leaves either the head or the tail of a phrase whole. */
@@ -43,10 +45,13 @@ function file(index: Map<string, Entry[]>, key: string, entry: Entry) {
 
 for (const [topic, roles] of Object.entries(VOCABULARY)) {
   for (const [role, list] of Object.entries(roles)) {
-    for (const phrase of list.replace(/\s/g, '').split(',')) {
-      const entry = { letters: skeleton(phrase), topic: topic as Topic, role };
+    for (const phrase of list.replace(/\s+/g, ' ').split(', ')) {
+      const letters = skeleton(phrase);
+      // Without its first letter, "à réception" is another phrase altogether.
+      const forgiving = letters.length >= FORGIVING && phrase[1] !== ' ';
+      const entry = { letters, topic: topic as Topic, role, forgiving };
       file(byHead, entry.letters.slice(0, KEY_LENGTH), entry);
-      if (entry.letters.length >= FORGIVING) file(byTail, entry.letters.slice(-KEY_LENGTH), entry);
+      if (forgiving) file(byTail, entry.letters.slice(-KEY_LENGTH), entry);
     }
   }
 }
@@ -75,7 +80,7 @@ function spell(text: string, folded: string): Spelling {
     const hump = humped ? text.slice(index, index + word.length).search(/[a-z][A-Z]/) : -1;
     spelling.words.push({ at, index });
     spelling.letters += word < 'a' ? '#' : word;
-    spelling.edges[at + hump + 1] ||= hump >= 0;
+    if (hump >= 0) spelling.edges[at + hump + 1] = true;
     spelling.edges[spelling.letters.length] = true;
     index += word.length;
   }
@@ -101,7 +106,7 @@ function matchesIn({ letters, edges }: Spelling): Match[] {
     if (letters.startsWith(entry.letters, start)) {
       const sound = length >= UNMISTAKABLE || (edges[start] && edges[end]);
       if (sound) matches.push({ entry, start, end, merit: length });
-    } else if (length >= FORGIVING && edges[start]) {
+    } else if (entry.forgiving && edges[start]) {
       for (let stop = end - 1; stop <= end + 1; stop++) if (edges[stop]) tryNearly(entry, start, stop);
     }
   };
@@ -112,15 +117,18 @@ function matchesIn({ letters, edges }: Spelling): Match[] {
     }
   };
 
-  for (let at = 0, count = letters.length; at <= count; at++) {
-    const heads = at + KEY_LENGTH <= count && byHead.get(letters.slice(at, at + KEY_LENGTH));
-    if (heads) for (const entry of heads) tryFrom(at, entry);
-    if (!edges[at]) continue;
-    for (let end = at + 2; end < at + KEY_LENGTH; end++) {
-      if (edges[end]) byHead.get(letters.slice(at, end))?.forEach((entry) => tryFrom(at, entry));
+  for (let start = 0, end; (end = edges.indexOf(true, start + 1)) > 0; start = end) {
+    // Only a long word can be several whose spaces were lost.
+    const last = end - start >= UNMISTAKABLE ? end - 1 : start;
+    for (let at = start; at <= last && at + KEY_LENGTH <= letters.length; at++) {
+      const heads = byHead.get(letters.slice(at, at + KEY_LENGTH));
+      if (heads) for (const entry of heads) tryFrom(at, entry);
     }
-    const tails = at >= FORGIVING - 1 && byTail.get(letters.slice(at - KEY_LENGTH, at));
-    if (tails) for (const entry of tails) tryUpTo(at, entry);
+    for (let stop = Math.max(end, start + 2); stop < start + KEY_LENGTH; stop++) {
+      if (edges[stop]) byHead.get(letters.slice(start, stop))?.forEach((entry) => tryFrom(start, entry));
+    }
+    const tails = end >= FORGIVING - 1 && byTail.get(letters.slice(end - KEY_LENGTH, end));
+    if (tails) for (const entry of tails) tryUpTo(end, entry);
   }
   return matches;
 }

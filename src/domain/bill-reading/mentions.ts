@@ -1,0 +1,95 @@
+import { rightOf, union } from './layout/boxes';
+import { beside, type Cell, type Sheet, stacked } from './layout/sheet';
+import { type Name, nameIn, onlyEndsName } from './text/names';
+import type { Role } from './text/phrases';
+
+export type Introduction = Role<'name'>;
+
+/** A name, where it stands, and the phrase that introduces it. */
+export interface Mention {
+  name: Name;
+  cell: Cell;
+  as?: Introduction;
+}
+
+const hasValue = (cell?: Cell) => !!cell && (cell.dates.length > 0 || cell.figures.some((it) => it.hasCents));
+
+/** The phrase in a line that introduces a name, and the text that follows it. */
+function introductionIn(cell: Cell): { as: Introduction; rest: string } | undefined {
+  for (const { role, start, end } of cell.phrases.name) {
+    const rest = cell.text.slice(end).replace(/^[ :.,©-]*(?:20\d\d )?/, '');
+    if (role === 'payee' || role === 'thanks' || role === 'bank') return { as: role, rest };
+    if (start > 1) continue;
+    if (rest && /^[a-z]/i.test(cell.text.slice(end))) continue;
+    if (!rest || /^ ?[:.]/.test(cell.text.slice(end))) return { as: role, rest };
+    // Without a colon, "Customer service" and "From 1 May" introduce nobody.
+    const name = nameIn(rest);
+    if (
+      name &&
+      (name.plainness === 0 || (name.hasLegalForm && name.distinct && role === 'sender')) &&
+      !/^(?:van|an)\b/.test(cell.folded)
+    )
+      return { as: role, rest };
+  }
+  const copyright = /© ?(?:20\d\d,? )?(.+)/.exec(cell.text)?.[1];
+  return copyright ? { as: 'thanks', rest: copyright } : undefined;
+}
+
+/** The lines that a label with no name of its own points to. A customer's whole address is the customer's. */
+function introducedBy(sheet: Sheet, label: Cell, as: Introduction, bare: boolean): Cell[] {
+  const right = bare ? beside(sheet, label, 1) : undefined;
+  const below = stacked(sheet, label, 1, bare ? 2.2 : 0.8);
+  const isNext =
+    right && right.x - rightOf(label) < (below ? 0.12 : 0.3) * sheet.width && !introductionIn(right);
+  const first = isNext ? right : below;
+  if (!first || (!bare && as !== 'customer')) return [];
+  const second = as === 'customer' ? stacked(sheet, first, 1, 0.9) : undefined;
+  return second ? [first, second] : [first];
+}
+
+/** A logo or a long name that takes two lines of one size. */
+function withNextLine(sheet: Sheet, cell: Cell): Mention | undefined {
+  const next = stacked(sheet, cell, 1, 0.45);
+  if (!next || /[\d:]/.test(cell.text + next.text) || cell.text.length + next.text.length > 45)
+    return undefined;
+  const alike = Math.abs(Math.log(next.height / cell.height)) < 0.35;
+  const large = cell.size > 1.25 * sheet.textSize;
+  const name = alike && (large || onlyEndsName(next.text)) && nameIn(`${cell.text} ${next.text}`);
+  if (!name || name.text.length <= cell.text.length) return undefined;
+  return { name, cell: { ...next, ...union(cell, next), height: cell.height } };
+}
+
+/** How far down the page, from 0 at its first line. */
+export const depthOf = (sheet: Sheet, cell: Cell) => (cell.y - (sheet.cells[0]?.y ?? 0)) / sheet.height;
+
+/** A label, running text or a row of a table, such as a shop on a card statement. */
+function isBodyText(sheet: Sheet, cell: Cell): boolean {
+  if (cell.size > 1.4 * sheet.textSize) return false;
+  if (hasValue(cell)) return true;
+  if (depthOf(sheet, cell) < 0.2) return false;
+  const { amount, date } = cell.phrases;
+  if (amount[0]?.start === 0 || date[0]?.start === 0 || /^[a-z]+ [a-z]/.test(cell.text)) return true;
+  return hasValue(beside(sheet, cell, -1)) || hasValue(beside(sheet, cell, 1));
+}
+
+/** Every name on the sheet, whoever it belongs to. */
+export function mentionsIn(sheet: Sheet): Mention[] {
+  const introduced = new Map<Cell, Introduction>();
+  const mentions: Mention[] = [];
+  for (const cell of sheet.cells) {
+    if (!/[a-z].?[a-z]/.test(cell.folded)) continue;
+    const introduction = introductionIn(cell);
+    if (!introduction && !introduced.has(cell) && isBodyText(sheet, cell)) continue;
+    const name = nameIn(introduction?.rest ?? cell.text);
+    if (name) mentions.push({ name, cell, as: introduction?.as });
+    if (introduction) {
+      for (const next of introducedBy(sheet, cell, introduction.as, !introduction.rest)) {
+        if (!introduced.has(next)) introduced.set(next, introduction.as);
+      }
+    } else if (name && !name.prose && !name.hasLegalForm) {
+      const longer = withNextLine(sheet, cell);
+      if (longer) mentions.push({ ...longer, as: introduced.get(cell) });
+    }
+  }
+  return mentions.map((mention) => ({ ...mention, as: mention.as ?? introduced.get(mention.cell) }));
+}
