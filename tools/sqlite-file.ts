@@ -1,8 +1,9 @@
-import { rm } from 'node:fs/promises';
+import { readFile, rename, rm } from 'node:fs/promises';
 
 import Database from 'libsql';
 
 import type { SqlDatabase, SqlFile } from '@/device/storage/sqlite-storage';
+import { DAMAGED_SUFFIX } from '@/device/storage/storage';
 
 /** A real SQLite file behind expo-sqlite's interface, for tools and tests. */
 export function sqliteFile(path: string): SqlFile {
@@ -17,6 +18,8 @@ export function sqliteFile(path: string): SqlFile {
         closeAsync: async () => void db.close(),
       };
     },
+    bytes: () => readFile(path),
+    setAside: () => rename(path, path.replace(/(\.db)?$/, `${DAMAGED_SUFFIX}$1`)),
     remove: () => rm(path, { force: true }),
   };
 }

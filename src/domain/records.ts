@@ -16,6 +16,8 @@ export const MAX_LEAD_DAYS = 7;
 const between = (least: number, most: number) => z.int().check(z.gte(least), z.lte(most));
 const day = between(0, dayOf(2200, 1, 1));
 const counter = z.int().check(z.gte(0));
+/** More than a daily series can reach. Rules are walked step by step, so these need an end. */
+const steps = between(0, 1_000_000);
 const positiveCents = between(1, MAX_CENTS);
 const dateOfMonth = between(1, 31);
 const id = z.string().check(z.minLength(1));
@@ -39,13 +41,13 @@ const ruleSchema = z.object({
   repeat: z.nullable(repeatSchema),
   shift: z.enum(['none', 'earlier', 'later']),
   until: z.optional(day),
-  count: z.optional(counter),
+  count: z.optional(steps),
   monthsOff: z.optional(z.array(between(1, 12)).check(z.maxLength(11))),
 });
 
 /** What happened to one occurrence. With a date of its own it no longer depends on the rule. */
 const markSchema = z.object({
-  place: counter,
+  place: steps,
   closed: z.optional(z.literal(true)),
   date: z.optional(day),
   totalCents: z.optional(positiveCents),
@@ -63,9 +65,9 @@ export const seriesSchema = z.object({
   amountCents: positiveCents,
   rule: ruleSchema,
   /** The place of the rule's first date. Starting again takes new places, so none is ever reused. */
-  firstPlace: counter,
+  firstPlace: steps,
   /** Places below this are settled, unless a mark keeps them open. History thus costs the plan nothing. */
-  nextPlace: counter,
+  nextPlace: steps,
   marks: z.array(markSchema),
   /** The date of the last occurrence before the series started again. */
   previousDate: z.optional(day),
@@ -100,6 +102,8 @@ export const settingsSchema = z.object({
   showAmounts: z.boolean(),
   appLock: z.boolean(),
   lastBackupOn: z.nullable(day),
+  /** Encrypts this device's backups, and is never part of one. */
+  recoveryKey: z.optional(z.string().check(z.regex(/^[0-9a-f]{32}$/))),
   disclaimerSeenAt: instant,
 });
 
@@ -134,7 +138,7 @@ export const entrySchema = z.object({
   occurrence: z.optional(
     z.object({
       seriesId: id,
-      place: counter,
+      place: steps,
       date: day,
       totalCents: positiveCents,
       ownTotal: z.optional(z.literal(true)),

@@ -1,11 +1,15 @@
-import { NewerFormatError } from '@/device/storage/storage';
-
 import { Refusal } from './draft';
+import { type Trouble, troubleOf } from './trouble';
+
+const NOT_SAVED: Record<Trouble, string> = {
+  newer: 'Not saved: your data now belongs to a newer version of the app. Update the app.',
+  damaged: 'Not saved: the stored data is damaged. Restore it from Settings, under Backup.',
+  full: 'Not saved: storage is full. Free some space and try again.',
+  busy: 'Not saved: something else is using the data. Nothing has changed, so try again in a moment.',
+  unknown: 'Not saved: the data could not be written. Nothing has changed, so you can try again.',
+};
 
 /** What to tell the user when a command was not saved. */
 export function saveFailureText(error: unknown): string {
-  if (error instanceof Refusal || error instanceof NewerFormatError) return error.message;
-  const cause = String(error);
-  if (/quota|disk is full/i.test(cause)) return 'Not saved: storage is full. Free some space and try again.';
-  return 'Not saved: the data could not be written. Nothing has changed, so you can try again.';
+  return error instanceof Refusal ? error.message : NOT_SAVED[troubleOf(error)];
 }

@@ -15,6 +15,8 @@ import {
 } from '@/domain/records';
 import { keyOf } from '@/domain/series/occurrences';
 
+import { DamageError } from './trouble';
+
 export interface RecordOf {
   settings: Settings;
   account: Account;
@@ -34,7 +36,7 @@ const SCHEMAS: { [T in Table]: ZodMiniType<RecordOf[T]> } = {
 /** The id of the only row of `settings` and of `account`. */
 export const ONLY_ROW = 'only';
 
-export class BadRowError extends Error {
+export class BadRowError extends DamageError {
   constructor(what: string, cause?: unknown) {
     super(`A stored record cannot be read (${what}).`, { cause });
   }
@@ -59,8 +61,10 @@ export function encodeRecord<T extends Table>(table: T, id: string, record: Reco
   return { table, id, json: JSON.stringify(SCHEMAS[table].parse(record)) };
 }
 
-export function encodeEntry(entry: Entry): EntryRow {
+export const encodeEntry = (entry: Entry): EntryRow => checkedEntryRow(entrySchema.parse(entry));
+
+/** For an entry that has just been through its schema. */
+export function checkedEntryRow(entry: Entry): EntryRow {
   const { seq, kind, occurrence } = entry;
-  const json = JSON.stringify(entrySchema.parse(entry));
-  return { seq, kind, occurrenceKey: occurrence ? keyOf(occurrence) : null, json };
+  return { seq, kind, occurrenceKey: occurrence ? keyOf(occurrence) : null, json: JSON.stringify(entry) };
 }

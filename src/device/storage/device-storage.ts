@@ -1,13 +1,26 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { File } from 'expo-file-system';
+import { defaultDatabaseDirectory, deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { sqliteStorage } from './sqlite-storage';
-import type { Storage } from './storage';
+import { DAMAGED_SUFFIX, type Storage } from './storage';
 
-const FILE_NAME = 'planner.db';
+const nameOf = (suffix: string) => `planner${suffix}.db`;
 
-export function deviceStorage(): Storage {
+/** expo-sqlite gives its folder as a path, and expo-file-system takes a URL. */
+const fileOf = (suffix: string) => new File(`file://${encodeURI(defaultDatabaseDirectory)}`, nameOf(suffix));
+
+/** Every copy lies in expo-sqlite's own folder, which is kept out of cloud backups. */
+export function deviceStorage(suffix = ''): Storage {
+  // A shared connection would let the widget's transactions overlap the app's.
+  const open = () => openDatabaseAsync(nameOf(suffix), { useNewConnection: true });
   return sqliteStorage({
-    open: () => openDatabaseAsync(FILE_NAME),
-    remove: () => deleteDatabaseAsync(FILE_NAME),
+    open,
+    bytes: () => fileOf(suffix).bytes(),
+    setAside: () => fileOf(suffix).move(fileOf(DAMAGED_SUFFIX), { overwrite: true }),
+    async remove() {
+      // Deleting a file that is not there is an error, and opening makes one.
+      await (await open()).closeAsync();
+      await deleteDatabaseAsync(nameOf(suffix));
+    },
   });
 }

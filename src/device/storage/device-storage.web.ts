@@ -1,6 +1,6 @@
 import { indexedDbStorage } from './indexed-db-storage';
 import type { Storage } from './storage';
 
-export function deviceStorage(): Storage {
-  return indexedDbStorage('safe-spending-planner');
+export function deviceStorage(suffix = ''): Storage {
+  return indexedDbStorage(`safe-spending-planner${suffix}`);
 }

@@ -1,11 +1,15 @@
 import { type DBSchema, deleteDB, type IDBPDatabase, openDB } from 'idb';
 
+import { rowsFile } from './rows-file';
 import {
+  type Contents,
+  DAMAGED_SUFFIX,
   type EntryRow,
   FORMAT_VERSION,
   LIVE_TABLES,
   NewerFormatError,
   type RecordRow,
+  replacement,
   type Storage,
   type Table,
 } from './storage';
@@ -50,6 +54,21 @@ export function indexedDbStorage(name: string): Storage {
     return connection;
   }
 
+  async function dump(): Promise<Contents> {
+    const transaction = (await open()).transaction(['revision', 'records', 'entries']);
+    const [revision = null, rows, entries] = await Promise.all([
+      transaction.objectStore('revision').get('value'),
+      transaction.objectStore('records').getAll(),
+      transaction.objectStore('entries').getAll(),
+    ]);
+    return { revision, rows, entries };
+  }
+
+  async function remove() {
+    close();
+    await deleteDB(name);
+  }
+
   return {
     async load() {
       const transaction = (await open()).transaction(['revision', 'records']);
@@ -70,6 +89,7 @@ export function indexedDbStorage(name: string): Storage {
         const stored = (await transaction.objectStore('revision').get('value')) ?? null;
         if (stored !== revision.from) return false;
         const [records, entries] = [transaction.objectStore('records'), transaction.objectStore('entries')];
+        if (changes.replaceAll) requests.push(records.clear(), entries.clear());
         for (const { table, id } of changes.deleteRecords) requests.push(records.delete([table, id]));
         for (const row of changes.putRecords) requests.push(records.put(row));
         for (const seq of changes.deleteEntries) requests.push(entries.delete(seq));
@@ -103,9 +123,34 @@ export function indexedDbStorage(name: string): Storage {
 
     finished: async (id) => (await open()).getAll('records', id ? ['finished', id] : wholeTable('finished')),
 
+    dump,
+
+    // A page cannot reach the browser's own files, so the rows are all there is. Any version opens,
+    // but none is created.
+    async raw() {
+      const db = await openDB(name, undefined, { upgrade: (_db, _from, _to, creation) => creation.abort() });
+      try {
+        const stores = [...db.objectStoreNames].map(async (store) => [store, await db.getAll(store)]);
+        return rowsFile(Object.fromEntries(await Promise.all(stores)));
+      } finally {
+        db.close();
+      }
+    },
+
+    async setAside() {
+      // When the browser cannot read the rows at all, there is nothing that could be kept.
+      const contents = await dump().catch(() => null);
+      if (contents) {
+        const aside = indexedDbStorage(name + DAMAGED_SUFFIX);
+        await aside.erase();
+        await aside.commit(replacement(contents), { from: null, to: 'damaged' });
+        await aside.close();
+      }
+      await remove();
+    },
+
     async erase() {
-      close();
-      await deleteDB(name);
+      await remove();
       channel?.postMessage(null);
     },
 

@@ -1,3 +1,4 @@
+import { rowsFile } from './rows-file';
 import type { EntryRow, RecordRow, Storage } from './storage';
 
 /** Holds the sample household, which must leave nothing behind. */
@@ -5,6 +6,18 @@ export function memoryStorage(): Storage {
   const records = new Map<string, RecordRow>();
   const entries = new Map<number, EntryRow>();
   let stored: string | null = null;
+
+  function clear() {
+    records.clear();
+    entries.clear();
+    stored = null;
+  }
+
+  const contents = () => ({
+    revision: stored,
+    rows: [...records.values()],
+    entries: [...entries.values()].sort((a, b) => a.seq - b.seq),
+  });
 
   return {
     load: async () => ({
@@ -14,6 +27,7 @@ export function memoryStorage(): Storage {
 
     async commit(changes, revision) {
       if (stored !== revision.from) return false;
+      if (changes.replaceAll) clear();
       for (const { table, id } of changes.deleteRecords) records.delete(`${table}/${id}`);
       for (const row of changes.putRecords) records.set(`${row.table}/${row.id}`, row);
       for (const seq of changes.deleteEntries) entries.delete(seq);
@@ -35,12 +49,10 @@ export function memoryStorage(): Storage {
     finished: async (id) =>
       [...records.values()].filter((row) => row.table === 'finished' && (id ?? row.id) === row.id),
 
-    async erase() {
-      records.clear();
-      entries.clear();
-      stored = null;
-    },
-
+    dump: async () => contents(),
+    raw: async () => rowsFile(contents()),
+    setAside: async () => clear(),
+    erase: async () => clear(),
     close: async () => undefined,
   };
 }

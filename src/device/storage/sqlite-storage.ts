@@ -19,6 +19,10 @@ export interface SqlDatabase {
 
 export interface SqlFile {
   open(): Promise<SqlDatabase>;
+  bytes(): Promise<Uint8Array<ArrayBuffer>>;
+  /** Renames the closed file to that of the `damaged` copy. */
+  setAside(): Promise<void>;
+  /** Succeeds too when there is no file. */
   remove(): Promise<void>;
 }
 
@@ -31,6 +35,24 @@ const SCHEMA = `
   CREATE INDEX entries_by_occurrence ON entries (occurrenceKey) WHERE occurrenceKey IS NOT NULL;
   PRAGMA user_version = ${FORMAT_VERSION};`;
 
+/**
+ * The journal stays SQLite's default, a rollback journal that is deleted at each commit. Unlike a
+ * write-ahead log it leaves one whole file to export or erase, and needs no free space to be read.
+ * EXTRA also syncs that deletion, without which a power cut could roll back a finished commit.
+ */
+const SETTINGS = 'PRAGMA busy_timeout = 2000; PRAGMA synchronous = EXTRA';
+
+/** Each statement crosses to native code several times, so a restore sends many rows in one. */
+const ROWS_PER_INSERT = 500;
+
+async function insertAll(db: SqlDatabase, insert: string, rows: Parameters[]) {
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    const batch = rows.slice(start, start + ROWS_PER_INSERT);
+    const values = batch.map((row) => `(${row.map(() => '?').join()})`).join();
+    await db.runAsync(`${insert} VALUES ${values}`, batch.flat());
+  }
+}
+
 const SELECT_RECORDS = 'SELECT tbl AS "table", id, json FROM records';
 
 /** Calls must not overlap, as they share one connection. The store sends them one at a time. */
@@ -38,8 +60,20 @@ export function sqliteStorage(file: SqlFile): Storage {
   let connection: SqlDatabase | undefined;
 
   async function close() {
-    await connection?.closeAsync();
+    const db = connection;
     connection = undefined;
+    await db?.closeAsync();
+  }
+
+  async function connect() {
+    const db = await file.open();
+    try {
+      await db.execAsync(SETTINGS);
+    } catch (error) {
+      await db.closeAsync();
+      throw error;
+    }
+    return db;
   }
 
   /** `work` is told whether the file holds a database yet. */
@@ -47,11 +81,7 @@ export function sqliteStorage(file: SqlFile): Storage {
     mode: 'DEFERRED' | 'IMMEDIATE',
     work: (db: SqlDatabase, exists: boolean) => Promise<T>,
   ): Promise<T> {
-    if (!connection) {
-      connection = await file.open();
-      await connection.execAsync('PRAGMA busy_timeout = 2000');
-    }
-    const db = connection;
+    const db = (connection ??= await connect());
     try {
       await db.execAsync(`BEGIN ${mode}`);
       const [header] = await db.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
@@ -63,6 +93,8 @@ export function sqliteStorage(file: SqlFile): Storage {
     } catch (error) {
       // SQLite rolls back by itself on a full disk, and then refuses a second rollback.
       await db.execAsync('ROLLBACK').catch(() => undefined);
+      // Closing ends a transaction that would not roll back, and drops pages cached from a bad read.
+      await close().catch(() => undefined);
       throw error;
     }
   }
@@ -90,17 +122,16 @@ export function sqliteStorage(file: SqlFile): Storage {
       transaction('IMMEDIATE', async (db, exists) => {
         if ((exists ? await revisionOf(db) : null) !== revision.from) return false;
         if (!exists) await db.execAsync(SCHEMA);
+        if (changes.replaceAll) await db.execAsync('DELETE FROM records; DELETE FROM entries');
         for (const { table, id } of changes.deleteRecords) {
           await db.runAsync('DELETE FROM records WHERE tbl = ? AND id = ?', [table, id]);
         }
-        for (const { table, id, json } of changes.putRecords) {
-          await db.runAsync('INSERT OR REPLACE INTO records VALUES (?, ?, ?)', [table, id, json]);
-        }
+        const records = changes.putRecords.map(({ table, id, json }) => [table, id, json]);
+        await insertAll(db, 'INSERT OR REPLACE INTO records', records);
         for (const seq of changes.deleteEntries)
           await db.runAsync('DELETE FROM entries WHERE seq = ?', [seq]);
-        for (const { seq, kind, occurrenceKey, json } of changes.putEntries) {
-          await db.runAsync('INSERT INTO entries VALUES (?, ?, ?, ?)', [seq, kind, occurrenceKey, json]);
-        }
+        const entries = changes.putEntries.map((row) => [row.seq, row.kind, row.occurrenceKey, row.json]);
+        await insertAll(db, 'INSERT INTO entries', entries);
         await db.runAsync('UPDATE revision SET value = ?', [revision.to]);
         return true;
       }),
@@ -118,6 +149,29 @@ export function sqliteStorage(file: SqlFile): Storage {
 
     finished: (id) =>
       select(`${SELECT_RECORDS} WHERE tbl = 'finished'${id ? ' AND id = ?' : ''}`, id ? [id] : []),
+
+    dump: () =>
+      transaction('DEFERRED', async (db, exists) => ({
+        revision: exists ? await revisionOf(db) : null,
+        rows: exists ? await db.getAllAsync<RecordRow>(SELECT_RECORDS, []) : [],
+        entries: exists ? await db.getAllAsync<EntryRow>('SELECT * FROM entries ORDER BY seq', []) : [],
+      })),
+
+    async raw() {
+      // Closing any handle on a file drops the locks that SQLite holds on it.
+      await close();
+      return {
+        name: 'safe-spending-data.db',
+        mimeType: 'application/vnd.sqlite3',
+        uti: 'public.database',
+        contents: await file.bytes(),
+      };
+    },
+
+    async setAside() {
+      await close();
+      await file.setAside();
+    },
 
     async erase() {
       await close();

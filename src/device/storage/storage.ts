@@ -1,3 +1,5 @@
+import type { OutgoingFile } from '../outgoing-file';
+
 /** The stored format. It is written with the first record, and a newer one is never touched. */
 export const FORMAT_VERSION = 1;
 
@@ -5,6 +7,8 @@ export const FORMAT_VERSION = 1;
 export const LIVE_TABLES = ['settings', 'account', 'series', 'whatIfs'] as const;
 export type LiveTable = (typeof LIVE_TABLES)[number];
 export type Table = LiveTable | 'finished';
+
+export const DAMAGED_SUFFIX = '-damaged';
 
 export interface RecordRow {
   table: Table;
@@ -21,6 +25,8 @@ export interface EntryRow {
 }
 
 export interface Changes {
+  /** Everything that was stored goes first. */
+  replaceAll?: boolean;
   putRecords: RecordRow[];
   deleteRecords: Omit<RecordRow, 'json'>[];
   putEntries: EntryRow[];
@@ -42,6 +48,19 @@ export interface Snapshot {
   rows: RecordRow[];
 }
 
+/** Every row, the finished series too. Entries come oldest first. */
+export interface Contents extends Snapshot {
+  entries: EntryRow[];
+}
+
+export const replacement = ({ rows, entries }: Omit<Contents, 'revision'>): Changes => ({
+  replaceAll: true,
+  putRecords: rows,
+  putEntries: entries,
+  deleteRecords: [],
+  deleteEntries: [],
+});
+
 export interface Storage {
   /** Reads the live tables. It never writes a record. */
   load(): Promise<Snapshot>;
@@ -50,12 +69,35 @@ export interface Storage {
   entries(query: EntryQuery): Promise<EntryRow[]>;
   /** Every finished series, or the one with this id. */
   finished(id?: string): Promise<RecordRow[]>;
+  /** Reads everything as of one moment. */
+  dump(): Promise<Contents>;
+  /** The data as it lies there, readable or not, for someone to repair. */
+  raw(): Promise<OutgoingFile>;
+  /** Turns the database into the `damaged` copy, which leaves this one empty. */
+  setAside(): Promise<void>;
   /** Removes the database itself. */
   erase(): Promise<void>;
   close(): Promise<void>;
   /** Tells of commits by another tab, where there can be one. */
   watch?(listener: () => void): void;
 }
+
+/** The databases that lie beside the one in use. */
+export interface Copies {
+  /** Follows the data in use, a moment behind. */
+  lastGood: Storage;
+  /** What the last restore replaced. */
+  replaced: Storage;
+  /** What a restore replaced that could not be read. */
+  damaged: Storage;
+}
+
+/** `open` gives the storage whose name ends in this suffix. */
+export const copiesOf = (open: (suffix: string) => Storage): Copies => ({
+  lastGood: open('-last-good'),
+  replaced: open('-replaced'),
+  damaged: open(DAMAGED_SUFFIX),
+});
 
 export class NewerFormatError extends Error {
   constructor() {

@@ -1,0 +1,23 @@
+import type { Changes, Storage } from '@/device/storage/storage';
+
+import { troubleOf } from './trouble';
+
+/** Replaces whatever a copy holds, in one transaction. A copy that is damaged itself is made anew. */
+export async function overwrite(copy: Storage, changes: Changes, to: string): Promise<void> {
+  async function write() {
+    // Another tab may be writing the same copy.
+    while (!(await copy.commit(changes, { from: (await copy.load()).revision, to })));
+  }
+  await write().catch(async (error: unknown) => {
+    if (troubleOf(error) !== 'damaged') throw error;
+    await copy.erase();
+    await write();
+  });
+}
+
+/** False too when the copy cannot be read. */
+export const holdsData = (copy: Storage): Promise<boolean> =>
+  copy.load().then(
+    ({ revision }) => revision !== null,
+    () => false,
+  );
