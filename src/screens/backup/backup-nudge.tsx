@@ -1,3 +1,27 @@
+import { Button } from '@/components/button';
+import { useFormat } from '@/components/format';
+import { Line } from '@/components/stack';
+import { Text } from '@/components/text';
+import { space } from '@/components/theme';
+import { backupIsDue } from '@/domain/safekeeping';
+import { useHousehold } from '@/store/hooks';
+import { useSession } from '@/store/session';
+
+import { lastBackupText } from './last-backup-text';
+import { useBackupSheets } from './use-backup-sheets';
+
 export function BackupNudge() {
-  return null;
+  const { isSample, today } = useSession();
+  const { settings } = useHousehold();
+  const format = useFormat();
+  const { backUp } = useBackupSheets();
+  if (isSample || !backupIsDue(settings, today)) return null;
+  return (
+    <Line spread wrap gap="xs" style={{ paddingLeft: space.xs }}>
+      <Text variant="small" color="muted">
+        {lastBackupText(settings.lastBackupOn, format)}
+      </Text>
+      <Button compact kind="plain" label="Make a backup" onPress={backUp} />
+    </Line>
+  );
 }

@@ -1,3 +1,7 @@
+import { Button } from '@/components/button';
+
+import { useBackupSheets } from './use-backup-sheets';
+
 export function RestoreButton() {
-  return null;
+  return <Button kind="plain" label="Restore a backup" onPress={useBackupSheets().restoreFile} />;
 }

@@ -1,25 +1,26 @@
 import { Rows, Section } from '@/components/card';
 import { useFormat } from '@/components/format';
 import { Row } from '@/components/row';
-import { QuestionSheet } from '@/components/sheet/question-sheet';
-import { useSheets } from '@/components/sheet/sheet-host';
 import { useToast } from '@/components/toast';
+import { CAN_LOCK } from '@/device/owner-check';
 import { shareFile } from '@/device/share-file';
-import { wipeDevice } from '@/device/wipe';
 import { toIso } from '@/domain/calendar/day';
-import { exportCsv } from '@/domain/export-csv';
 import { useHousehold } from '@/store/hooks';
 import { useSession } from '@/store/session';
 
+import { LockRow } from '../lock/lock-row';
+import { useErase } from '../shared/use-erase';
+
 export function DataSection() {
-  const { store, isSample, endSample } = useSession();
+  const { store, isSample } = useSession();
   const household = useHousehold();
   const { today, style } = useFormat();
-  const sheets = useSheets();
+  const confirmErase = useErase();
   const toast = useToast();
-  const failed = (text: string) => () => toast({ text, isError: true });
+  const failed = () => toast({ text: 'The export could not be made. Try again.', isError: true });
 
   async function exportAll() {
+    const { exportCsv } = await import('@/domain/export-csv');
     const stored = await store.read(async (history) => ({
       finished: await history.finished(),
       entries: await history.entries({}),
@@ -32,36 +33,15 @@ export function DataSection() {
     });
   }
 
-  async function eraseAll() {
-    if (isSample) return endSample();
-    await store.erase();
-    await wipeDevice();
-  }
-
-  const confirmErase = () =>
-    sheets.show(
-      <QuestionSheet
-        title="Erase all data?"
-        text="Your balance, bills, paydays and history are removed from this device. This cannot be undone."
-        answers={[
-          {
-            label: 'Erase everything',
-            kind: 'danger',
-            onPress: () => void eraseAll().catch(failed('The data could not be erased. Try again.')),
-          },
-          { label: 'Keep my data' },
-        ]}
-      />,
-    );
-
   return (
     <Section title="Your data">
       <Rows>
+        {CAN_LOCK && !isSample && <LockRow />}
         <Row
           trailing
           title="Export as CSV"
           detail="Every record, for a spreadsheet"
-          onPress={() => void exportAll().catch(failed('The export could not be made. Try again.'))}
+          onPress={() => void exportAll().catch(failed)}
         />
         <Row title="Erase all data" titleColor="negative" onPress={confirmErase} />
       </Rows>

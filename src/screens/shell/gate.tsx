@@ -4,34 +4,41 @@ import { useEffect, useRef } from 'react';
 import { useColors } from '@/components/theme';
 import { useSession } from '@/store/session';
 
-import { LoadFailure } from './load-failure';
-import { SampleFrame } from './sample-frame';
+import { BannerFrame } from './banner';
+import { useBanner } from './use-banner';
 import { Onboarding } from '../onboarding/onboarding';
+import { Recovery } from '../recovery/recovery';
 
 /** Routes are drawn only while there is a household, so no screen has to cope without one. */
-export function Gate() {
-  const { state, isSample } = useSession();
+function Content() {
+  const { state } = useSession();
   const backgroundColor = useColors().background;
   switch (state.status) {
     case 'loading':
       return null;
     case 'failed':
-      return <LoadFailure error={state.error} />;
+      return <Recovery error={state.error} unsaved={state.unsaved} />;
     case 'empty':
       return <Onboarding />;
-    case 'ready': {
-      const routes = <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />;
-      return isSample ? <SampleFrame>{routes}</SampleFrame> : routes;
-    }
+    case 'ready':
+      return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />;
   }
 }
 
-/** Onboarding ends on Home, whichever screen was open when the data was erased. */
+export function Gate() {
+  return (
+    <BannerFrame banner={useBanner()}>
+      <Content />
+    </BannerFrame>
+  );
+}
+
+/** Onboarding and recovery end on Home, whichever screen was open before them. */
 export function HomeAfterOnboarding() {
   const { status } = useSession().state;
   const previous = useRef(status);
   useEffect(() => {
-    if (previous.current === 'empty' && status === 'ready') router.dismissTo('/');
+    if (previous.current !== 'loading' && previous.current !== status && status === 'ready') router.dismissTo('/');
     previous.current = status;
   }, [status]);
   return null;

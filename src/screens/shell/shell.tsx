@@ -10,11 +10,16 @@ import { cacheForOffline } from '@/device/offline-cache';
 import { deviceRegion } from '@/device/region';
 import { sweepSharedFiles } from '@/device/share-file';
 import { deviceStorage } from '@/device/storage/device-storage';
+import { copiesOf } from '@/device/storage/storage';
 import { makeFormat } from '@/domain/format';
 import { PlannerStore } from '@/store/planner-store';
 import { SessionProvider, useSession } from '@/store/session';
 
+import { Contained } from './crash';
 import { Gate, HomeAfterOnboarding } from './gate';
+import { Safekeeping } from './safekeeping';
+import { RestoreNoticeProvider, RestoreToast } from '../backup/restore-notice';
+import { AppLock } from '../lock/app-lock';
 import { PhoneSync } from '../reminders/phone-sync';
 import { ScanSweep } from '../scan/scan-sweep';
 
@@ -27,10 +32,16 @@ function Providers({ children }: { children: ReactNode }) {
   }, [chosen, today]);
   return (
     <FormatContext value={format}>
-      <PhoneSync />
-      <ScanSweep />
+      <Contained>
+        <PhoneSync />
+      </Contained>
+      <Contained>
+        <ScanSweep />
+      </Contained>
+      <Safekeeping />
       {/* Sheets and toasts belong to one household, and go with it. */}
       <ToastProvider key={`${state.status} ${isSample}`}>
+        <RestoreToast />
         <SheetHost>{children}</SheetHost>
       </ToastProvider>
     </FormatContext>
@@ -38,7 +49,7 @@ function Providers({ children }: { children: ReactNode }) {
 }
 
 export function Shell() {
-  const [store] = useState(() => new PlannerStore(deviceStorage()));
+  const [store] = useState(() => new PlannerStore(deviceStorage(), undefined, copiesOf(deviceStorage)));
   useEffect(() => {
     cacheForOffline();
     sweepSharedFiles();
@@ -49,9 +60,13 @@ export function Shell() {
       <StatusBar style="auto" />
       <SessionProvider store={store}>
         <HomeAfterOnboarding />
-        <Providers>
-          <Gate />
-        </Providers>
+        <AppLock>
+          <RestoreNoticeProvider>
+            <Providers>
+              <Gate />
+            </Providers>
+          </RestoreNoticeProvider>
+        </AppLock>
       </SessionProvider>
     </GestureHandlerRootView>
   );

@@ -1,0 +1,28 @@
+import { useSheets } from '@/components/sheet/sheet-host';
+import { useToast } from '@/components/toast';
+import { pickFile } from '@/device/pick-file';
+import { useSession } from '@/store/session';
+
+import { loadSheets } from './lazy-sheets';
+import type { CopyName } from './restore-source';
+
+export function useBackupSheets() {
+  const { store, state } = useSession();
+  const { show } = useSheets();
+  const toast = useToast();
+  const report = (work: Promise<void>) =>
+    void work.catch(() => toast({ text: 'That could not be opened. Try again.', isError: true }));
+
+  async function restoreFile() {
+    const [picked, { sheetForFile }] = await Promise.all([pickFile(), loadSheets()]);
+    const key = state.status === 'ready' ? state.household.settings.recoveryKey : undefined;
+    if (picked) show(sheetForFile(picked, key));
+  }
+
+  return {
+    backUp: () => report(loadSheets().then(({ sheetToBackUp }) => show(sheetToBackUp()))),
+    restoreFile: () => report(restoreFile()),
+    restoreCopy: (name: CopyName) =>
+      report(loadSheets().then(({ sheetForCopy }) => show(sheetForCopy(store, name)))),
+  };
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/button';
+import { Line } from '@/components/stack';
+import { Text } from '@/components/text';
+import { column, space, useColors } from '@/components/theme';
+
+export interface Banner {
+  tone: 'warning' | 'good';
+  text: string;
+  action: { label: string; onPress: () => void };
+}
+
+/** A strip above every screen. Its children keep their state when it comes or goes. */
+export function BannerFrame({ banner, children }: { banner: Banner | null; children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  const colors = useColors();
+  const isWarning = banner?.tone === 'warning';
+  return (
+    <>
+      {banner && (
+        <View
+          style={{
+            paddingTop: insets.top,
+            backgroundColor: colors[isWarning ? 'warningGround' : 'softAccent'],
+          }}
+        >
+          <Line gap="xs" style={[column, { paddingLeft: space.l }]}>
+            <Text
+              aria-live="polite"
+              variant="label"
+              color={isWarning ? 'warning' : 'text'}
+              style={{ flex: 1, paddingVertical: space.s }}
+            >
+              {banner.text}
+            </Text>
+            <Button compact kind="plain" {...banner.action} />
+          </Line>
+        </View>
+      )}
+      <SafeAreaInsetsContext value={banner ? { ...insets, top: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+    </>
+  );
+}
