@@ -1,0 +1,67 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
+import fc from 'fast-check';
+
+import { archiveOf } from '@/store/archive';
+
+import { usedDevice } from './device';
+import { scratchPath } from '../support/scratch';
+
+const KILLS = 60;
+const MODULES = join(__dirname, '../../node_modules');
+
+/** Compiled once, as compiling at each start would take most of the test's time. */
+function bundledWriter() {
+  const script = scratchPath('writer.cjs');
+  const options = ['--bundle', '--platform=node', '--external:libsql', '--log-level=error'];
+  const tsconfig = `--tsconfig=${join(__dirname, '../../tsconfig.json')}`;
+  execFileSync(join(MODULES, '.bin/esbuild'), [join(__dirname, 'writer.ts'), ...options, tsconfig, `--outfile=${script}`]);
+  return script;
+}
+
+async function writeUntilKilled(script, path, afterMs) {
+  const env = { ...process.env, NODE_PATH: MODULES };
+  const writer = spawn(process.execPath, [script, path], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  let output = '';
+  writer.stdout.on('data', (chunk) => (output += chunk));
+  writer.stdout.once('data', () => setTimeout(() => writer.kill('SIGKILL'), afterMs));
+  const [, signal] = await once(writer, 'close');
+  expect(signal).toBe('SIGKILL');
+  return output.trim().split('\n').map(Number);
+}
+
+/** Balance, bill and history are three rows, which agree only when each command wrote all of them. */
+function expectWhole({ household, entries }) {
+  expect(household.account.balanceCents).toBe(entries.reduce((sum, line) => sum + line.changeCents, 0));
+  const bill = household.series.find(({ kind }) => kind === 'bill');
+  expect(bill.nextPlace).toBe(entries.filter(({ kind }) => kind === 'paid').length);
+}
+
+test(`a writer killed ${KILLS} times loses no acknowledged command`, async () => {
+  const daily = { name: 'Bus', amount: 3, first: '2027-01-07', repeat: { every: 1, unit: 'day' } };
+  const phone = await usedDevice({ bills: [daily] });
+  const script = bundledWriter();
+  let known = (await phone.stored()).entries.map(({ seq }) => seq);
+  let midTransaction = 0;
+
+  for (const afterMs of fc.sample(fc.noBias(fc.integer({ min: 0, max: 60 })), KILLS)) {
+    const acknowledged = [...known, ...(await writeUntilKilled(script, phone.path(), afterMs))];
+    if (existsSync(`${phone.path()}-journal`)) midTransaction++;
+
+    const store = await phone.start();
+    const archive = await store.archive();
+    known = archive.entries.map(({ seq }) => seq);
+    expect(known.slice(0, acknowledged.length)).toEqual(acknowledged);
+    expect(known.length - acknowledged.length).toBeLessThanOrEqual(1);
+    expectWhole(archive);
+
+    expectWhole(await archiveOf(await phone.stored('-last-good')));
+    await store.updateCopy();
+    expect(await phone.stored('-last-good')).toEqual(await phone.stored());
+    await store.close();
+  }
+  expect(midTransaction).toBeGreaterThan(0);
+});

@@ -1,0 +1,138 @@
+import { readFileSync } from 'node:fs';
+
+import fc from 'fast-check';
+
+import { makePlan } from '@/domain/plan/plan';
+import { BackupRefusal, MAX_BACKUP_BYTES, readBackup } from '@/store/backup/backup-file';
+import { spend } from '@/store/commands/balance';
+
+import { backUp, device, householdOf, KEY, opened, STORY, TODAY, usedDevice } from './device';
+import { nodeCipher } from '../../tools/node-cipher';
+import { live } from '../support/household';
+
+let archive;
+beforeAll(async () => void (archive = await (await live(STORY)).store.archive()));
+
+const textOf = async (key?) => Buffer.from(await backUp(archive, key)).toString();
+
+/** The archive, or the reason for refusing it. Any other error fails the test. */
+const outcome = (contents, key?) =>
+  opened(Buffer.from(contents), key).catch((error) => {
+    if (error instanceof BackupRefusal) return error.reason;
+    throw error;
+  });
+
+/** As someone would who edits the records and then works out the checksum again. */
+async function resealed({ sha256: _, ...covered }) {
+  return JSON.stringify({ ...covered, sha256: await nodeCipher.sha256(JSON.stringify(covered)) });
+}
+
+describe.each([
+  ['a plain backup', undefined],
+  ['an encrypted backup', KEY],
+])('%s', (_, key) => {
+  test('is called cut off wherever it is cut', async () => {
+    const whole = Buffer.from((await textOf(key)).trimEnd());
+    const reasons = new Set();
+    for (let length = 1; length < whole.length; length++)
+      reasons.add(await outcome(whole.subarray(0, length), key));
+    expect([...reasons]).toEqual(['cutOff']);
+  });
+
+  test('with bytes changed, added or dropped is refused, or gives the very same records', async () => {
+    const whole = Buffer.from(await textOf(key));
+    const same = await outcome(whole, key);
+    const splice = fc.tuple(fc.noBias(fc.nat(whole.length)), fc.nat(3), fc.uint8Array({ maxLength: 3 }));
+    await fc.assert(
+      fc.asyncProperty(fc.array(splice, { minLength: 1, maxLength: 3 }), async (splices) => {
+        const mutated = splices.reduce(
+          (bytes, [at, dropped, added]) =>
+            Buffer.concat([bytes.subarray(0, at), added, bytes.subarray(at + dropped)]),
+          whole,
+        );
+        const result = await outcome(mutated, key);
+        if (typeof result !== 'string') expect(result).toEqual(same);
+        // Damage is never blamed on the user's key.
+        expect(result).not.toBe('wrongKey');
+      }),
+      { numRuns: 1500 },
+    );
+  });
+
+  test('still opens after an editor has indented it and saved it for Windows', async () => {
+    const text = await textOf(key);
+    const saved = `\ufeff${JSON.stringify(JSON.parse(text), null, 2).replace(/\n/g, '\r\n')}\r\n`;
+    expect((await outcome(saved, key)).entries).toEqual(archive.entries);
+  });
+});
+
+const pathsIn = (value, path = []) =>
+  value !== null && typeof value === 'object'
+    ? Object.entries(value).flatMap(([name, inner]) => [[...path, name], ...pathsIn(inner, [...path, name])])
+    : [];
+
+test('records changed under a fresh checksum are refused, or restore a state that works', async () => {
+  const text = await textOf();
+  const store = await device().start();
+  const odd = [undefined, null, -1, 0, 1, 31, 0.5, 80_000, 1e6, 2 ** 53 - 1, '', 'x', 'XXX', true, [], {}];
+  const change = fc.tuple(
+    fc.noBias(fc.constantFrom(...pathsIn(JSON.parse(text).data))),
+    fc.noBias(fc.constantFrom(...odd, 'twice')),
+  );
+  const count = { refused: 0, restored: 0 };
+  await fc.assert(
+    fc.asyncProperty(change, async ([path, value]) => {
+      const file = JSON.parse(text);
+      const parent = path.slice(0, -1).reduce((inner, name) => inner[name], file.data);
+      if (value === 'twice' && Array.isArray(parent)) parent.push(parent[path.at(-1)]);
+      else parent[path.at(-1)] = value;
+
+      const result = await outcome(await resealed(file));
+      if (result === 'invalid') return void count.refused++;
+      count.restored++;
+      await store.restore(result);
+      expect(await store.archive()).toEqual(result);
+      await store.run(spend(1));
+      expect(Number.isInteger(makePlan(householdOf(store), TODAY).figureCents)).toBe(true);
+    }),
+    { numRuns: 1000 },
+  );
+  expect(Math.min(count.refused, count.restored)).toBeGreaterThan(50);
+});
+
+test('a payday thousands of years off, which the plan would walk to, is refused', async () => {
+  const file = JSON.parse(await textOf());
+  file.data.series[0].nextPlace = 80_000;
+  expect(await outcome(await resealed(file))).toBe('invalid');
+});
+
+test('each refusal names its cause', async () => {
+  const text = await textOf();
+  const database = readFileSync((await usedDevice()).path());
+  expect(await outcome('')).toBe('empty');
+  for (const other of ['Date,Amount\n1,2', '{"app":"other"}', 'null', '[]', database]) {
+    expect(await outcome(other)).toBe('foreign');
+  }
+  expect(await outcome(text.replace('"amountCents":30000', '"amountCents":3000'))).toBe('edited');
+  expect(await outcome(text.replace('"Rent"', '"Rent'))).toBe('edited');
+  expect(await outcome(text.replace('"version":1', '"version":2'))).toBe('newer');
+  expect(await outcome(await textOf(KEY), KEY.replace('3', '4'))).toBe('wrongKey');
+});
+
+test('a file over the limit is refused unread', async () => {
+  const read = jest.fn();
+  await expect(readBackup({ size: MAX_BACKUP_BYTES + 1, read }, nodeCipher)).rejects.toThrow('over 100 MB');
+  expect(read).not.toHaveBeenCalled();
+});
+
+test('the limit is four times an encrypted ten years of 250 bills, at their longest', async () => {
+  const name = 'W'.repeat(40);
+  const paid = { ...archive.entries.find(({ kind }) => kind === 'paid'), name };
+  const bill = { ...archive.household.series[1], name, note: 'W'.repeat(500) };
+  const heavy = {
+    household: { ...archive.household, series: Array(250).fill(bill) },
+    finished: [],
+    entries: Array.from({ length: 50_000 }, (_, seq) => ({ ...paid, seq })),
+  };
+  expect((await backUp(heavy, KEY)).length * 4).toBeLessThan(MAX_BACKUP_BYTES);
+});

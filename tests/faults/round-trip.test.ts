@@ -1,0 +1,95 @@
+import fc from 'fast-check';
+
+import { localInstant } from '@/domain/calendar/day';
+import { makeFormat } from '@/domain/format';
+import { makePlan } from '@/domain/plan/plan';
+import { pendingReminders } from '@/domain/reminders/reminders';
+import { archiveOf } from '@/store/archive';
+import { onThisDevice } from '@/store/backup/on-this-device';
+import { spend } from '@/store/commands/balance';
+import { changeSettings } from '@/store/commands/setup';
+
+import { backUp, device, householdOf, KEY, opened, TODAY, usedDevice } from './device';
+import { households, moves, play } from '../support/arbitraries';
+import { live } from '../support/household';
+
+async function seen(store, today) {
+  const household = householdOf(store);
+  return {
+    plan: makePlan(household, today),
+    reminders: pendingReminders(household, localInstant(today), makeFormat('en-US', 'USD', today)),
+    history: await store.read((history) => history.entries({})),
+    finished: (await store.archive()).finished,
+  };
+}
+
+test('backup, erase and restore give the same plan, history and reminders', async () => {
+  let [run, reminders] = [0, 0];
+  const keys = fc.constantFrom(undefined, KEY);
+  await fc.assert(
+    fc.asyncProperty(households(), fc.array(moves, { maxLength: 25, size: 'max' }), keys, async (start, past, key) => {
+      const phone = device(`phone-${run++}`);
+      const home = await live(start, phone.storage());
+      await play(home, past);
+      await home.store.close();
+      const { today } = home;
+      const store = await phone.start({ today });
+      const before = await seen(store, today);
+      reminders += before.reminders.length;
+
+      const file = await backUp(await store.archive(), key, today);
+      await store.erase();
+      expect(await phone.stored()).toEqual({ rows: [], entries: [] });
+      await store.restore(await opened(file, key));
+      expect(await seen(store, today)).toEqual(before);
+      await store.close();
+
+      const restarted = await phone.start({ today });
+      expect(await seen(restarted, today)).toEqual(before);
+      await restarted.run(spend(1));
+      await restarted.close();
+    }),
+    { numRuns: 60 },
+  );
+  expect(reminders).toBeGreaterThan(0);
+});
+
+test('a restore can be undone after a restart, once', async () => {
+  const phone = await usedDevice();
+  const before = await phone.stored();
+  const store = await phone.start();
+  await store.restore(await opened(await backUp(await (await live({ balance: 1 })).store.archive())));
+  expect(householdOf(store).account.balanceCents).toBe(1);
+  await store.close();
+
+  const later = await phone.start();
+  await later.undoRestore(await archiveOf(await later.readCopy('replaced', (copy) => copy.dump())));
+  expect(await phone.stored()).toEqual(before);
+  expect((await phone.stored('-replaced')).rows).toEqual([]);
+});
+
+test('a history longer than one insert comes back whole', async () => {
+  const home = await live();
+  await home.run((draft) => Array.from({ length: 2345 }, (_, index) => spend(index + 1)(draft)));
+  const archive = await home.store.archive();
+  const store = await device().start();
+  await store.restore(await opened(await backUp(archive)));
+  expect((await store.archive()).entries).toEqual(archive.entries);
+});
+
+test('no backup holds the recovery key, and an encrypted one shows no record', async () => {
+  const store = await (await usedDevice()).start();
+  await store.run(changeSettings({ recoveryKey: KEY }));
+  const [plain, sealed] = [await backUp(await store.archive()), await backUp(await store.archive(), KEY)];
+  expect(Buffer.from(plain).toString()).toContain('"Rent"');
+  expect(Buffer.from(plain).toString()).not.toContain(KEY);
+  expect(Object.keys(JSON.parse(Buffer.from(sealed).toString()))).toEqual(['app', 'version', 'sealed', 'sha256']);
+  expect((await opened(sealed, KEY)).household.settings).toMatchObject({ recoveryKey: KEY, lastBackupOn: TODAY });
+});
+
+test('a restore keeps this device’s lock, hidden amounts and key', async () => {
+  const home = await live();
+  const current = { ...home.household.settings, appLock: true, recoveryKey: KEY };
+  await home.run(changeSettings({ showAmounts: true, bufferCents: 1, recoveryKey: 'a'.repeat(32) }));
+  expect(onThisDevice(await home.store.archive(), current).household.settings).toEqual({ ...current, bufferCents: 1 });
+});

@@ -1,0 +1,179 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+
+import { pickFile } from '@/device/pick-file';
+import { shareFile } from '@/device/share-file';
+import { showRecoveryKey } from '@/domain/recovery-key';
+import { MAX_BACKUP_BYTES } from '@/store/backup/backup-file';
+
+import { backUp, device, KEY, opened, usedDevice } from './device';
+import { live } from '../support/household';
+import { launch, type } from '../support/phone-app';
+
+let mockBroken = false;
+jest.mock('@/screens/home/figure-card', () => {
+  const { FigureCard } = jest.requireActual('@/screens/home/figure-card');
+  return {
+    FigureCard(props) {
+      if (mockBroken) throw new Error('Broken on purpose');
+      return <FigureCard {...props} />;
+    },
+  };
+});
+jest.mock('@/device/device-cipher', () => ({
+  deviceCipher: jest.requireActual('../../tools/node-cipher').nodeCipher,
+}));
+jest.mock('@/screens/backup/lazy-sheets', () => ({
+  loadSheets: async () => jest.requireActual('@/screens/backup/backup-sheets'),
+}));
+jest.mock('@/device/pick-file');
+jest.mock('@/device/share-file');
+// The app's own storage, with Node in the place of expo-file-system.
+jest.mock('@/device/storage/device-storage', () => ({
+  deviceStorage: (suffix = '') =>
+    jest
+      .requireActual('@/device/storage/sqlite-storage')
+      .sqliteStorage(
+        jest
+          .requireActual('../../tools/sqlite-file')
+          .sqliteFile(jest.requireActual('../support/scratch').scratchPath(`planner${suffix}.db`)),
+      ),
+}));
+
+beforeEach(() => jest.mocked(shareFile).mockReset().mockResolvedValue());
+
+/** These presses set off work that ends a few promises later. */
+async function tap(name, role = 'button') {
+  const targets = await screen.findAllByRole(role, { name });
+  await act(async () => fireEvent.press(targets.at(-1)));
+}
+
+const figureIs = (text) => waitFor(() => expect(screen.getByTestId('figure')).toHaveTextContent(text));
+const shows = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+const OTHER = { balance: 90000, bills: [{ name: 'Phone', amount: 4000, first: '2027-01-09' }] };
+
+function choose(bytes, size = bytes.length) {
+  const file = { name: 'backup.json', size, read: jest.fn(async () => bytes), discard: jest.fn() };
+  jest.mocked(pickFile).mockResolvedValueOnce(file);
+  return file;
+}
+
+test('a write that fails is not shown as saved, and keeps what was typed', async () => {
+  await launch();
+  await figureIs('$450.00');
+  await device().sql(
+    `CREATE TRIGGER fail BEFORE UPDATE ON revision BEGIN SELECT RAISE(FAIL, 'disk I/O error'); END`,
+  );
+  await tap('Update balance');
+  await type('What does your bank say now?', '321');
+  await tap('Save');
+  await shows(/^Not saved/);
+  await figureIs('$450.00');
+
+  await device().sql('DROP TRIGGER fail');
+  await tap('Save');
+  await figureIs('$271.00');
+});
+
+test('an encrypted backup needs its key put away, and counts only once it is saved', async () => {
+  await launch({}, '/settings');
+  await tap(/Make a backup/);
+  await tap(/Encrypt it/, 'switch');
+  const key = (await screen.findByTestId('recovery-key')).props.children.replace(/\W/g, '').toLowerCase();
+  await tap('Save the backup');
+  await shows(/tick the box/);
+  expect(shareFile).not.toHaveBeenCalled();
+
+  await tap(/I have the key/, 'checkbox');
+  await tap('Save the backup');
+  await tap('No, I cancelled');
+  await shows('No backup yet');
+
+  await tap(/Make a backup/);
+  await tap('Save the backup');
+  await tap('Yes, it is saved');
+  await shows('Last backup: today');
+  const { name, contents } = jest.mocked(shareFile).mock.lastCall[0];
+  expect(name).toBe('safe-spending-backup-2027-01-06.json');
+  expect((await opened(contents, key)).household.account.balanceCents).toBe(50000);
+});
+
+test('a new install restores an encrypted backup, after a wrong key', async () => {
+  const file = choose(await backUp(await (await live(OTHER)).store.archive(), KEY));
+  await launch(null);
+  await tap('Restore a backup');
+  await type('Recovery key', '0'.repeat(32));
+  await tap('Open the backup');
+  await shows(/This key does not open/);
+  await type('Recovery key', showRecoveryKey(KEY).replace(/0/g, 'O'));
+  await tap('Open the backup');
+  expect(await screen.findByTestId('restored-figure')).toHaveTextContent('$810.00');
+  expect((await device().stored()).rows).toEqual([]);
+  await tap('Restore');
+  await figureIs('$810.00');
+  expect(file.discard).toHaveBeenCalled();
+  await tap('Undo');
+  await shows('Step 1 of 3');
+});
+
+test('a file over the limit is refused unread, and its copy is removed', async () => {
+  const file = choose(new Uint8Array(), MAX_BACKUP_BYTES + 1);
+  await launch({}, '/settings');
+  await tap(/Restore a backup/);
+  await shows(/over 100 MB/);
+  expect([file.read.mock.calls.length, file.discard.mock.calls.length]).toEqual([0, 1]);
+});
+
+test('a damaged file is exported as it is, and the last good copy brings the figure back', async () => {
+  const phone = await usedDevice(OTHER);
+  const damaged = readFileSync(phone.path()).fill(9, 4096);
+  writeFileSync(phone.path(), damaged);
+  await launch(null);
+  await shows('Some of the stored data is damaged.');
+  await tap('Try again');
+  await shows('It still cannot be opened.');
+  await tap(/Export the damaged file/);
+  await waitFor(() => expect(shareFile).toHaveBeenCalled());
+  expect(damaged.equals(jest.mocked(shareFile).mock.lastCall[0].contents)).toBe(true);
+
+  await tap(/Restore the last good copy/);
+  await screen.findByTestId('restored-figure');
+  expect(damaged.equals(readFileSync(phone.path()))).toBe(true);
+  await tap('Restore');
+  await figureIs('$810.00');
+});
+
+test('data of a newer version is not offered for replacing', async () => {
+  await (await usedDevice()).sql('PRAGMA user_version = 2');
+  await launch(null);
+  await shows(/saved by a newer version/);
+  expect(screen.queryByText(/Restore|Erase/)).toBeNull();
+});
+
+test('a clock set back is named, and so is an old backup', async () => {
+  await launch({ today: '2027-01-10' });
+  await shows(/This device says it is Jan 6, but you have records from Jan 10/);
+  expect(screen.queryByText('No backup yet')).toBeNull();
+
+  screen.unmount();
+  jest.setSystemTime(new Date(2027, 0, 17, 12));
+  renderRouter('src/app');
+  await shows('No backup yet');
+  expect(screen.queryByText(/This device says/)).toBeNull();
+});
+
+test('a crash in one screen leaves the others usable', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation();
+  mockBroken = true;
+  await launch(OTHER);
+  await shows('This screen stopped');
+  await tap('Bills', 'tab');
+  await shows('Phone');
+
+  mockBroken = false;
+  await tap('Home', 'tab');
+  await tap('Try again');
+  await figureIs('$810.00');
+  logged.mockRestore();
+});

@@ -1,0 +1,278 @@
+import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+
+import { dayAheadOfClock } from '@/domain/safekeeping';
+import { archiveOf } from '@/store/archive';
+import { checkIn, spend } from '@/store/commands/balance';
+import { onboard } from '@/store/commands/setup';
+import { saveFailureText } from '@/store/failure';
+import { troubleOf } from '@/store/trouble';
+
+import { device, householdOf, STORY, TODAY, usedDevice } from './device';
+import { sqliteFile } from '../../tools/sqlite-file';
+import { live } from '../support/household';
+
+const PAGE = 4096;
+const spending = (times) => Array.from({ length: times }, (_, index) => ({ do: 'spend', amount: index + 1 }));
+const LONG_STORY = { ...STORY, steps: [...STORY.steps, ...spending(70)] };
+
+const failureOf = (work) => work.then(() => 'It was saved.', saveFailureText);
+const troubleIn = (store) => store.getState().status === 'failed' && troubleOf(store.getState().error);
+
+async function restoreLastGood(store) {
+  const contents = await store.readCopy('lastGood', (copy) => copy.dump());
+  await store.restore(await archiveOf(contents), { fromLastGood: true });
+}
+
+/** SQLite meets this limit as it meets a disk with no room: SQLITE_FULL, in the middle of a write. */
+function smallDisk() {
+  const disk = {
+    full: true,
+    wrap: (file) => ({
+      ...file,
+      async open() {
+        const db = await file.open();
+        if (disk.full) await db.execAsync('PRAGMA max_page_count = 1');
+        return db;
+      },
+    }),
+  };
+  return disk;
+}
+
+describe('a full disk', () => {
+  test('refuses the command that does not fit, and keeps all before it', async () => {
+    const phone = await usedDevice();
+    const disk = smallDisk();
+    const store = await phone.start(disk);
+    let [before, shown, text] = [];
+    do {
+      [before, shown] = [await phone.stored(), householdOf(store)];
+      text = await failureOf(store.run(spend(5)));
+    } while (text === 'It was saved.');
+
+    expect(text).toBe('Not saved: storage is full. Free some space and try again.');
+    expect([await phone.stored(), householdOf(store)]).toEqual([before, shown]);
+    expect(householdOf(await phone.start(disk))).toEqual(shown);
+
+    await store.updateCopy();
+    await store.close();
+    disk.full = false;
+    await store.run(spend(5));
+    expect(householdOf(store).account.balanceCents).toBe(shown.account.balanceCents - 5);
+    await store.updateCopy();
+    expect(await phone.stored('-last-good')).toEqual(await phone.stored());
+  });
+
+  test.each(['', '-replaced'])('stops a restore when planner%s.db cannot grow', async (tight) => {
+    const phone = await usedDevice();
+    const before = await phone.stored();
+    const store = await phone.start({ wrap: (file, suffix) => (suffix === tight ? smallDisk().wrap(file) : file) });
+    const larger = await (await live(LONG_STORY)).store.archive();
+    expect(await failureOf(store.restore(larger))).toMatch('storage is full');
+    expect(await phone.stored()).toEqual(before);
+    expect((await phone.stored('-replaced')).rows).toEqual([]);
+  });
+});
+
+test('a locked database is named as the cause, and works again once it is free', async () => {
+  const phone = await usedDevice();
+  const before = await phone.stored();
+  const store = await phone.start();
+  const other = await sqliteFile(phone.path()).open();
+  await other.execAsync('BEGIN EXCLUSIVE');
+
+  expect(await failureOf(store.run(spend(5)))).toMatch('something else is using the data');
+  const second = await phone.start();
+  expect(troubleIn(second)).toBe('busy');
+
+  await other.execAsync('ROLLBACK');
+  expect(await phone.stored()).toEqual(before);
+  await second.load();
+  await store.run(spend(5));
+  expect(householdOf(second).account.balanceCents).toBe(householdOf(store).account.balanceCents + 5);
+});
+
+/** Opens the app and reads all that its screens can. True when that ends on the recovery screen. */
+async function meetsDamage(store) {
+  const readAll = async (history) => {
+    const all = await history.entries({});
+    for (const { kind } of all.slice(-4)) await history.entries({ kind });
+    for (const { occurrence: it } of all) {
+      if (it) await history.entries({ occurrenceKey: `${it.seriesId}/${it.place}` });
+    }
+    await history.finished();
+  };
+  if (store.getState().status === 'ready') await store.read(readAll).catch(() => undefined);
+  return store.getState().status !== 'ready';
+}
+
+/** The damage is reported, nothing is written unasked, and the last good copy brings back every row. */
+async function expectRecovery(phone, before) {
+  const damaged = readFileSync(phone.path());
+  const store = await phone.start();
+  expect(await meetsDamage(store)).toBe(true);
+  expect(troubleIn(store)).toBe('damaged');
+  await expect(store.run(onboard({ balanceCents: 0, currency: 'USD' }))).rejects.toThrow('nothing was changed');
+  await store.updateCopy();
+  expect(damaged.equals((await store.raw()).contents)).toBe(true);
+
+  await restoreLastGood(store);
+  expect(store.getState().status).toBe('ready');
+  expect(await phone.stored()).toEqual(before);
+  await store.close();
+  return damaged;
+}
+
+test.each([0x00, 0xa5])('each page in turn, filled with byte %i, is reported and recovered', async (byte) => {
+  const phone = await usedDevice(LONG_STORY);
+  const [before, whole] = [await phone.stored(), readFileSync(phone.path())];
+  expect(whole.length / PAGE).toBeGreaterThan(9);
+  for (let start = 0; start < whole.length; start += PAGE) {
+    writeFileSync(phone.path(), Buffer.from(whole).fill(byte, start, start + PAGE));
+    const store = await phone.start();
+    const noticed = await meetsDamage(store);
+    await store.close();
+    expect(noticed).toBe(true);
+    await expectRecovery(phone, before);
+  }
+});
+
+test.each([
+  ['half a bill', `UPDATE records SET json = substr(json, 1, 40) WHERE tbl = 'series'`],
+  ['a balance that is text', `UPDATE records SET json = json_set(json, '$.balanceCents', 'x') WHERE tbl = 'account'`],
+  ['a finished bill', `UPDATE records SET json = '{}' WHERE tbl = 'finished'`],
+  ['a line of history', `UPDATE entries SET json = 'null' WHERE kind = 'paid'`],
+  ['no settings', `DELETE FROM records WHERE tbl = 'settings'`],
+  ['no history table', 'DROP TABLE entries'],
+])('a bad row (%s) is reported and recovered, and the damaged file is kept', async (_, sql) => {
+  const phone = await usedDevice();
+  const before = await phone.stored();
+  await phone.sql(sql);
+  const damaged = await expectRecovery(phone, before);
+  expect(damaged.equals(readFileSync(phone.path('-damaged')))).toBe(true);
+});
+
+test.each([0, 10_000])('a file cut to %i bytes is not taken for a new install', async (length) => {
+  const phone = await usedDevice();
+  const before = await phone.stored();
+  writeFileSync(phone.path(), readFileSync(phone.path()).subarray(0, length));
+  await expectRecovery(phone, before);
+});
+
+test('a restore gets past a damaged page that nothing had read yet', async () => {
+  const phone = await usedDevice(LONG_STORY);
+  const [before, whole] = [await phone.stored(), readFileSync(phone.path())];
+  for (let start = 0; start < whole.length; start += PAGE) {
+    writeFileSync(phone.path(), Buffer.from(whole).fill(0, start, start + PAGE));
+    const store = await phone.start();
+    await restoreLastGood(store);
+    await store.close();
+    expect(await phone.stored()).toEqual(before);
+  }
+});
+
+test('damaged history with nothing to restore still lets the user on to the figure', async () => {
+  const phone = await usedDevice();
+  rmSync(phone.path('-last-good'));
+  await phone.sql(`UPDATE entries SET json = '{' WHERE kind = 'paid'`);
+  const store = await phone.start();
+  expect(await meetsDamage(store)).toBe(true);
+  await store.load();
+  expect(await meetsDamage(store)).toBe(false);
+  expect(await failureOf(store.run(spend(5)))).toBe('It was saved.');
+});
+
+test('data of a newer version is refused and left byte for byte', async () => {
+  const phone = await usedDevice();
+  await phone.sql('PRAGMA user_version = 2');
+  const bytes = readFileSync(phone.path());
+  const store = await phone.start();
+  expect(troubleIn(store)).toBe('newer');
+  await expect(restoreLastGood(store)).rejects.toThrow('newer version');
+  expect(bytes.equals(readFileSync(phone.path()))).toBe(true);
+});
+
+describe('the last good copy', () => {
+  test('is not touched by start-up or by a command, and then repeats only that command', async () => {
+    const phone = await usedDevice(LONG_STORY);
+    const statements = [];
+    const wrap = (file, suffix) => ({
+      ...file,
+      async open() {
+        const db = await file.open();
+        const noted = (call) => (sql, parameters) => (statements.push(suffix + sql), call(sql, parameters));
+        return { ...db, runAsync: noted(db.runAsync), getAllAsync: noted(db.getAllAsync) };
+      },
+    });
+    const store = await phone.start({ wrap });
+    await store.run(spend(5));
+    expect(statements.filter((sql) => sql.startsWith('-'))).toEqual([]);
+    await store.updateCopy();
+    expect(statements.filter((sql) => sql.includes('FROM entries'))).toEqual([]);
+    expect(await phone.stored('-last-good')).toEqual(await phone.stored());
+  });
+
+  test('is never replaced by data that is damaged', async () => {
+    const phone = await usedDevice();
+    const good = await phone.stored();
+    await phone.sql(`UPDATE entries SET json = '{' WHERE kind = 'paid'; UPDATE revision SET value = 'later'`);
+    const store = await phone.start();
+    await store.updateCopy();
+    expect(troubleIn(store)).toBe('damaged');
+    expect(await phone.stored('-last-good')).toEqual(good);
+  });
+
+  test('is made anew when it is damaged itself', async () => {
+    const phone = await usedDevice();
+    writeFileSync(phone.path('-last-good'), Buffer.alloc(3 * PAGE, 7));
+    const store = await phone.start();
+    await store.run(spend(5));
+    await store.updateCopy();
+    expect(await phone.stored('-last-good')).toEqual(await phone.stored());
+  });
+
+  test('outlives an older backup that is restored over the damage', async () => {
+    const phone = await usedDevice();
+    const good = await phone.stored();
+    writeFileSync(phone.path(), Buffer.alloc(PAGE, 7));
+    const store = await phone.start();
+    await store.restore(await (await live({ balance: 1 })).store.archive());
+    await store.updateCopy();
+    expect(await phone.stored('-replaced')).toEqual(good);
+  });
+});
+
+test('erasing leaves no record in any file, and no copy comes back', async () => {
+  const phone = await usedDevice();
+  await phone.sql('DROP TABLE entries');
+  const store = await phone.start();
+  await restoreLastGood(store);
+  await store.restore(await store.archive());
+  await store.run(spend(5));
+  expect(['-last-good', '-replaced', '-damaged'].map(phone.path).filter(existsSync)).toHaveLength(3);
+
+  await store.erase();
+  await store.updateCopy();
+  const folder = dirname(phone.path());
+  expect(readdirSync(folder).filter((name) => readFileSync(join(folder, name)).length > 0)).toEqual([]);
+  expect((await phone.start()).getState().status).toBe('empty');
+});
+
+test('a clock set back is noticed, and what is entered under it keeps its order', async () => {
+  const phone = device();
+  await (await live({ steps: [{ do: 'spend', amount: 100 }] }, phone.storage())).store.close();
+  const ahead = async (store) =>
+    dayAheadOfClock(householdOf(store).account, (await store.archive()).entries.at(-1), store.clock());
+  expect(await ahead(await phone.start())).toBeNull();
+
+  const store = await phone.start({ today: TODAY - 400 });
+  expect(await ahead(store)).toBe(TODAY);
+  await store.run(checkIn({ amountCents: 7000 }));
+  await store.run(spend(30));
+
+  const later = await phone.start();
+  expect(await ahead(later)).toBeNull();
+  expect(householdOf(later).account.balanceCents).toBe(6970);
+  expect((await later.archive()).entries.map((line) => line.amountCents)).toEqual([50000, 100, 7000, 30]);
+});

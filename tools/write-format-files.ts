@@ -1,0 +1,86 @@
+// Writes the files that stand for the current stored format in tests/formats. Run it once per version.
+import { mkdirSync, writeFileSync } from 'node:fs';
+
+import { memoryStorage } from '@/device/storage/memory-storage';
+import { sqliteStorage } from '@/device/storage/sqlite-storage';
+import { FORMAT_VERSION } from '@/device/storage/storage';
+import { makePlan } from '@/domain/plan/plan';
+import { writeBackup } from '@/store/backup/backup-file';
+import { changeSettings } from '@/store/commands/setup';
+import { PlannerStore } from '@/store/planner-store';
+
+import { nodeCipher } from './node-cipher';
+import { parseCase } from './replay/case-format';
+import { Replay } from './replay/replay';
+import { sqliteFile } from './sqlite-file';
+
+const monthly = { every: 1, unit: 'month' };
+
+/** It reaches every table and every kind of history. */
+const STORY = {
+  today: '2027-01-04',
+  balance: 150000,
+  buffer: 5000,
+  holidays: 'US',
+  incomes: [
+    {
+      name: 'Pay',
+      amount: 110000,
+      first: '2027-01-15',
+      shift: 'earlier',
+      repeat: { ...monthly, on: [1, 15] },
+    },
+    { name: 'Benefit', amount: 8000, first: '2027-01-05', repeat: { every: 4, unit: 'week' } },
+  ],
+  bills: [
+    { name: 'Rent', amount: 70000, first: '2027-01-08', repeat: monthly },
+    { name: 'Gym', amount: 1200, first: '2027-01-05', repeat: { every: 1, unit: 'week', count: 10 } },
+    {
+      name: 'Tax',
+      amount: 9000,
+      first: '2027-01-20',
+      repeat: { ...monthly, on: { nth: 3, weekday: 'Wed' }, monthsOff: [2, 3] },
+    },
+    {
+      name: 'Insurance',
+      amount: 48000,
+      first: '2027-06-01',
+      saveUp: true,
+      repeat: { every: 1, unit: 'year' },
+    },
+    { name: 'Zoë’s café ☕', amount: 450, first: '2027-01-05' },
+  ],
+  steps: [
+    { do: 'goTo', date: '2027-01-06' },
+    { do: 'receive', name: 'Benefit' },
+    { do: 'pay', name: 'Zoë’s café ☕' },
+    { do: 'skip', name: 'Gym' },
+    { do: 'pay', name: 'Rent', amount: 20000, restOwed: true },
+    { do: 'setBalance', amount: 137000 },
+    { do: 'spend', amount: 1999 },
+    { do: 'stage', kind: 'purchase', label: 'Shoes', amount: 6000 },
+  ],
+};
+
+async function writeFiles(folder: string) {
+  // This fails when the folder is there: the files of a version are never written again.
+  mkdirSync(folder);
+  const replay = new Replay(memoryStorage());
+  await replay.play(parseCase(STORY));
+  const { today } = replay;
+  await replay.store.run(changeSettings({ lastBackupOn: today }));
+  const archive = await replay.store.archive();
+
+  const store = new PlannerStore(sqliteStorage(sqliteFile(`${folder}/planner.db`)));
+  await store.restore(archive);
+  await store.close();
+  const key = await nodeCipher.newKey();
+  for (const [name, options] of Object.entries({ backup: {}, 'encrypted-backup': { key } })) {
+    const { contents } = await writeBackup(archive, { today, cipher: nodeCipher, ...options });
+    writeFileSync(`${folder}/${name}.json`, contents);
+  }
+  const { safeCents } = makePlan(archive.household, today);
+  writeFileSync(`${folder}/expected.json`, JSON.stringify({ key, today, safeCents, archive }));
+}
+
+void writeFiles(`tests/formats/${FORMAT_VERSION}`);
