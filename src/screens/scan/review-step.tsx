@@ -1,6 +1,8 @@
 import { Button } from '@/components/button';
+import { Rows } from '@/components/card';
 import { useFormat } from '@/components/format';
 import { Notice } from '@/components/notice';
+import { SwitchRow } from '@/components/toggles';
 import type { BillReading } from '@/domain/bill-reading/reading';
 
 import { CheckedField } from './checked-field';
@@ -40,12 +42,20 @@ export function ReviewStep({ reading, failed, onRetry }: Props) {
         </Notice>
       ),
     decorate(name, field, form) {
-      if (!fields) return field;
+      if (!reading || !fields) return field;
       const { value, onChange } = form.field(name);
       return (
-        <CheckedField proposed={fields[name]} value={value} onChange={onChange}>
-          {field}
-        </CheckedField>
+        <>
+          <CheckedField proposed={fields[name]} value={value} onChange={onChange}>
+            {field}
+          </CheckedField>
+          {/* Left off: bills also advertise autopay, and a check-in takes such a bill as paid. */}
+          {name === 'date' && reading.flags.autopay && (
+            <Rows>
+              <SwitchRow title="Paid by autopay" detail="The bill mentions it" {...form.field('autopay')} />
+            </Rows>
+          )}
+        </>
       );
     },
   };

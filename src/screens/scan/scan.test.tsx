@@ -227,3 +227,21 @@ test('pasted text is read, and what it lacks stays empty', async () => {
   await tap('Save');
   await see('Choose a date.');
 });
+
+test("a card's minimum payment is one tap away, and so is the way back", async () => {
+  await launch();
+  await scan('Harbor Bank\nNew balance $412.80\nMinimum payment due $35.00\nPayment due date 01/25/2027');
+  await tap(/\$35\.00 · Minimum/, 'radio');
+  expect(await valueOf('Amount')).toBe('35.00');
+  await tap(/\$412\.80/, 'radio');
+  expect(await valueOf('Amount')).toBe('412.80');
+});
+
+test('a date over a year out is flagged, and autopay is offered but not assumed', async () => {
+  await launch();
+  await scan(
+    'Riverside Water\nAmount due $62.15\nYour account will be debited by autopay\nDue date March 20, 2029',
+  );
+  await see(/It is over a year away/);
+  expect(screen.getByRole('switch', { name: /Paid by autopay/ })).not.toBeChecked();
+});

@@ -18,7 +18,7 @@ export type Step =
   | { name: 'reading'; source: Source; done?: number }
   | { name: 'review'; reading: BillReading | null; failed?: boolean };
 
-/** A recognizer whose files are missing may never answer. */
+/** A recognizer whose files are missing may never answer. A slow one that reports progress is waited for. */
 const PATIENCE_MS = 120_000;
 /** Save takes the place of "Read bill", so it must not be there for the second half of a double tap. */
 const SHORTEST_MS = 500;
@@ -68,8 +68,13 @@ export function useScan() {
     const signal = begin();
     const finish = (next: Step) => signal.aborted || dropPicture(next);
     const fail = () => finish({ name: 'review', reading: null, failed: true });
-    const onProgress = (done?: number) => signal.aborted || setStep({ name: 'reading', source, done });
-    const timer = setTimeout(fail, PATIENCE_MS);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function onProgress(done?: number) {
+      if (signal.aborted) return;
+      clearTimeout(timer);
+      timer = setTimeout(fail, PATIENCE_MS);
+      setStep({ name: 'reading', source, done });
+    }
     signal.addEventListener('abort', () => clearTimeout(timer));
 
     onProgress();
