@@ -1,13 +1,15 @@
-import { copyFileSync, rmSync } from 'node:fs';
+import { copyFileSync, readdirSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
 
 import { openOccurrences, refOf } from '@/domain/series/occurrences';
 import { checkIn, gotPaid, spend } from '@/store/commands/balance';
+import { importReviewed } from '@/store/commands/import';
 import { changeOccurrence, settle, skip } from '@/store/commands/occurrence';
 import { revert } from '@/store/commands/revert';
 import { addSeries, deleteSeries, editSeries, stopSeries } from '@/store/commands/series';
 import { changeSettings, onboard } from '@/store/commands/setup';
 import { undoEntry } from '@/store/commands/undo';
-import { realize, stage, unstage } from '@/store/commands/what-if';
+import { adopt, realize, stage, unstage } from '@/store/commands/what-if';
 
 import { device, householdOf, TODAY, usedDevice } from './device';
 import { live, WEEKLY } from '../support/household';
@@ -46,6 +48,16 @@ const COMMANDS = {
   deleteSeries: running((it) => deleteSeries(named(it, 'Pay').id)),
   stage: running(() => stage({ kind: 'purchase', label: 'Hat', amountCents: 5, date: TODAY, repeat: null })),
   unstage: running((it) => unstage(shoes(it))),
+  adopt: running((it) => adopt(shoes(it))),
+  importReviewed: running(() =>
+    importReviewed({
+      balance: { cents: 7, day: TODAY },
+      items: ['Water', 'Power'].map((name) => ({
+        ticked: true,
+        proposal: { kind: 'bill', name, amountCents: 5, rule: weekly, payments: [] },
+      })),
+    }),
+  ),
   realize: running((it) => realize(shoes(it), false)),
   undoEntry: running(async (it) => undoEntry((await it.read((all) => all.entries({ kind: 'paid' })))[0].seq)),
   revert: running(async (it) => revert((await it.run(settle(next(it, 'Café “Zoë” ☕')))).draft)),
@@ -59,6 +71,16 @@ const COMMANDS = {
     return () => store.undoRestore(archive);
   },
 };
+
+test('every command is among them', () => {
+  const folder = join(__dirname, '../../src/store/commands');
+  const exported = readdirSync(folder)
+    .filter((file) => !file.includes('.test.'))
+    .flatMap((file) => Object.entries(jest.requireActual(join(folder, file))));
+  // A function whose name starts with "can" only answers a question.
+  const commands = exported.filter(([name, it]) => typeof it === 'function' && !name.startsWith('can'));
+  expect(commands.map(([name]) => name).filter((name) => !(name in COMMANDS))).toEqual([]);
+});
 
 /** Whether the failing statement takes effect first, and whether every later one fails too. */
 const FAILURES = {
@@ -83,7 +105,8 @@ function failing({ runs, lasts }) {
         runAsync: (...call) => statement(() => db.runAsync(...call)),
         getAllAsync: (...call) => statement(() => db.getAllAsync(...call)),
         async execAsync(script) {
-          for (const sql of script.split(';').filter((it) => it.trim())) await statement(() => db.execAsync(sql));
+          for (const sql of script.split(';').filter((it) => it.trim()))
+            await statement(() => db.execAsync(sql));
         },
       };
     }
@@ -93,50 +116,53 @@ function failing({ runs, lasts }) {
 }
 
 describe.each(Object.keys(FAILURES))('an error %s any statement', (failure) => {
-  test.each(Object.keys(COMMANDS))('leaves %s whole or undone, and shows only what is stored', async (name) => {
-    const original = await usedDevice();
-    const phone = device('attempt');
+  test.each(Object.keys(COMMANDS))(
+    'leaves %s whole or undone, and shows only what is stored',
+    async (name) => {
+      const original = await usedDevice();
+      const phone = device('attempt');
 
-    async function attempt(at) {
-      for (const suffix of ['', '-last-good', '-replaced']) rmSync(phone.path(suffix), { force: true });
-      if (name !== 'onboard') copyFileSync(original.path(), phone.path());
-      mockIds = 1_000_000;
-      const fault = failing(FAILURES[failure]);
-      const store = await phone.start({ wrap: fault.wrap });
-      const work = await COMMANDS[name](store);
-      await store.close();
-      const [before, shownBefore] = [await phone.stored(), householdOf(store)];
+      async function attempt(at) {
+        for (const suffix of ['', '-last-good', '-replaced']) rmSync(phone.path(suffix), { force: true });
+        if (name !== 'onboard') copyFileSync(original.path(), phone.path());
+        mockIds = 1_000_000;
+        const fault = failing(FAILURES[failure]);
+        const store = await phone.start({ wrap: fault.wrap });
+        const work = await COMMANDS[name](store);
+        await store.close();
+        const [before, shownBefore] = [await phone.stored(), householdOf(store)];
 
-      Object.assign(fault, { at, statements: 0 });
-      const saved = await work().then(
-        () => true,
-        () => false,
-      );
-      const { statements } = fault;
-      const [stored, state] = [await phone.stored(), store.getState()];
-      const replaced = await phone.stored('-replaced');
-      await store.close();
-      return { before, shownBefore, saved, stored, state, statements, replaced };
-    }
-
-    const clean = await attempt(Infinity);
-    expect(clean.saved).toBe(true);
-    expect(clean.stored).not.toEqual(clean.before);
-
-    let refused = 0;
-    for (let at = 0; at < clean.statements; at++) {
-      const { before, shownBefore, saved, stored, state, replaced } = await attempt(at);
-      if (state.status === 'failed') {
-        // It could not even find out, and says so instead of showing either state.
-        expect([saved, state.unsaved, FAILURES[failure].lasts]).toEqual([false, true, true]);
-        expect([before, clean.stored]).toContainEqual(stored);
-      } else {
-        expect(stored).toEqual(saved ? clean.stored : before);
-        expect(state.household).toEqual(saved ? clean.state.household : shownBefore);
+        Object.assign(fault, { at, statements: 0 });
+        const saved = await work().then(
+          () => true,
+          () => false,
+        );
+        const { statements } = fault;
+        const [stored, state] = [await phone.stored(), store.getState()];
+        const replaced = await phone.stored('-replaced');
+        await store.close();
+        return { before, shownBefore, saved, stored, state, statements, replaced };
       }
-      if (name === 'restore') expect([stored, replaced]).toContainEqual(before);
-      if (!saved) refused++;
-    }
-    expect(refused).toBeGreaterThan(4);
-  });
+
+      const clean = await attempt(Infinity);
+      expect(clean.saved).toBe(true);
+      expect(clean.stored).not.toEqual(clean.before);
+
+      let refused = 0;
+      for (let at = 0; at < clean.statements; at++) {
+        const { before, shownBefore, saved, stored, state, replaced } = await attempt(at);
+        if (state.status === 'failed') {
+          // It could not even find out, and says so instead of showing either state.
+          expect([saved, state.unsaved, FAILURES[failure].lasts]).toEqual([false, true, true]);
+          expect([before, clean.stored]).toContainEqual(stored);
+        } else {
+          expect(stored).toEqual(saved ? clean.stored : before);
+          expect(state.household).toEqual(saved ? clean.state.household : shownBefore);
+        }
+        if (name === 'restore') expect([stored, replaced]).toContainEqual(before);
+        if (!saved) refused++;
+      }
+      expect(refused).toBeGreaterThan(4);
+    },
+  );
 });

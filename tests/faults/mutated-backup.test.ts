@@ -115,6 +115,8 @@ test('each refusal names its cause', async () => {
   }
   expect(await outcome(text.replace('"amountCents":30000', '"amountCents":3000'))).toBe('edited');
   expect(await outcome(text.replace('"Rent"', '"Rent'))).toBe('edited');
+  expect(await outcome(text.replace(/}\n$/, ',}'))).toBe('edited');
+  expect(await outcome(`// Mine\n${text}`)).toBe('edited');
   expect(await outcome(text.replace('"version":1', '"version":2'))).toBe('newer');
   expect(await outcome(await textOf(KEY), KEY.replace('3', '4'))).toBe('wrongKey');
 });

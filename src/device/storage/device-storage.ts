@@ -11,7 +11,7 @@ const fileOf = (suffix: string) => new File(`file://${encodeURI(defaultDatabaseD
 
 /** Every copy lies in expo-sqlite's own folder, which is kept out of cloud backups. */
 export function deviceStorage(suffix = ''): Storage {
-  // A shared connection would let the widget's transactions overlap the app's.
+  // After a crash the old store may still be closing, and must not share the new one's connection.
   const open = () => openDatabaseAsync(nameOf(suffix), { useNewConnection: true });
   return sqliteStorage({
     open,

@@ -71,6 +71,7 @@ export function RestorePreview({ source, archive }: { source: Source; archive: A
   const announce = useAnnounceRestore();
   const task = useTask();
   const current = state.status === 'ready' ? state.household : undefined;
+  const isDamaged = state.status === 'failed' || store.sawDamage;
   const { currency } = archive.household.settings;
   const format = useMemo(() => makeFormat(locale, currency, today), [locale, currency, today]);
   const { title, button, done } = WORDS[source];
@@ -110,8 +111,10 @@ export function RestorePreview({ source, archive }: { source: Source; archive: A
           text={`This replaces ${now}. Whatever you entered since the restore is lost.`}
         />
       )}
-      {now && source !== 'replaced' && <Notice tone="info" text={`This replaces ${now}. You can undo it.`} />}
-      {state.status === 'failed' && (
+      {now && source !== 'replaced' && !isDamaged && (
+        <Notice tone="info" text={`This replaces ${now}. You can undo it.`} />
+      )}
+      {isDamaged && source !== 'replaced' && (
         <Notice
           tone="info"
           text="Whatever is left of the damaged data is kept. You can export it from Settings."

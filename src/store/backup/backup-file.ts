@@ -87,8 +87,8 @@ export async function writeBackup(
 function whyNotJson(text: string): keyof typeof REASONS {
   const start = text.slice(0, 200).replace(/\s/g, '');
   const opening = `{"app":"${APP}"`;
-  if (!start.startsWith(opening) && !opening.startsWith(start)) return 'foreign';
-  return /"sha256":\s*"\w*"\s*\}/.test(text.slice(-1000)) ? 'edited' : 'cutOff';
+  if (!start.includes(opening) && !opening.startsWith(start)) return 'foreign';
+  return /"sha256":\s*"\w*"\s*[,}]/.test(text.slice(-1000)) ? 'edited' : 'cutOff';
 }
 
 /** Throws a `BackupRefusal` that names the cause. Spacing and line ends are no part of the checksum. */
