@@ -1,0 +1,56 @@
+// Times a backup and a restore of the benchmark's heavy household. docs/backups.md has the command.
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+// A phone decodes text with this, in JavaScript.
+import { TextDecoder } from 'expo/src/winter/TextDecoder';
+
+import { sqliteStorage } from '@/device/storage/sqlite-storage';
+import { copiesOf } from '@/device/storage/storage';
+import { localDay } from '@/domain/calendar/day';
+import { openBackup, readBackup, writeBackup } from '@/store/backup/backup-file';
+import { spend } from '@/store/commands/balance';
+import { PlannerStore } from '@/store/planner-store';
+
+import { describeHousehold } from './bench/households';
+import { seedOurs } from './bench/sides/ours-seed';
+import { nodeCipher as cipher } from './node-cipher';
+import { sqliteFile } from './sqlite-file';
+
+async function timed<Result>(name: string, work: () => Promise<Result>): Promise<Result> {
+  const start = process.cpuUsage();
+  const result = await work();
+  const { user, system } = process.cpuUsage(start);
+  console.log(`${name}: ${Math.round((user + system) / 1000)} ms of CPU`);
+  return result;
+}
+
+async function measure(folder: string) {
+  const open = (suffix = '') => sqliteStorage(sqliteFile(join(folder, `planner${suffix}.db`)));
+  const today = localDay(new Date());
+  await seedOurs(describeHousehold('heavy', today), open());
+  const store = new PlannerStore(open(), undefined, copiesOf(open));
+  await store.load();
+  await timed('Last good copy, made anew', () => store.updateCopy());
+  await store.run(spend(1));
+  await timed('Last good copy, after a command', () => store.updateCopy());
+
+  for (const key of [undefined, await cipher.newKey()]) {
+    const { contents } = await timed('Backup', async () =>
+      writeBackup(await store.archive(), { today, cipher, key }),
+    );
+    console.log(`${key ? 'Encrypted' : 'Plain'} file: ${(contents.length / 1e6).toFixed(1)} MB`);
+    const file = { size: contents.length, read: async () => contents };
+    const archive = await timed('File to preview', async () =>
+      openBackup(await readBackup(file, cipher), cipher, key),
+    );
+    await timed('Restore', () => store.restore(archive));
+    await store.updateCopy();
+  }
+  await store.close();
+}
+
+Object.assign(globalThis, { TextDecoder });
+const scratch = mkdtempSync(join(tmpdir(), 'planner-'));
+void measure(scratch).finally(() => rmSync(scratch, { recursive: true }));
