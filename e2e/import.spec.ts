@@ -75,7 +75,7 @@ test('a second import adds nothing, and points out a new price', async ({ app, p
 
   await page.goto('/import');
   await choose(app, statement(-44));
-  await expect(tick(app, /Talkwave.*\$40\.00 in your plan/)).toBeChecked();
+  await expect(tick(app, /Talkwave.*Your plan has \$40\.00/)).toBeChecked();
   await app.tap('Import');
   await expect(app.text('Imported: 1 amount changed.')).toBeVisible();
   await expect(app.figure).toContainText('$297.55');
@@ -99,5 +99,5 @@ test('a long file shows its progress', async ({ app, page }) => {
   );
   await start(app, ['Date,Description,Amount', ...rows].join('\n'));
   await expect(page.getByRole('progressbar', { name: 'Reading the file' })).toBeVisible();
-  await expect(app.text(/^150000 transactions/)).toBeVisible({ timeout: 60_000 });
+  await expect(app.text(/^150,000 transactions/)).toBeVisible({ timeout: 60_000 });
 });

@@ -10,6 +10,7 @@ import { repeatLength, ruleDates } from '../series/rule';
 const COMMON =
   /^(?:the|and|bill|pay|payment|insurance|ins|loan|card|credit|city|bank|monthly|subscription|services?|premium|plus)$/;
 const NEAR_DAYS = 3;
+const DISTINCTIVE_CENTS = 5000;
 
 interface Traits {
   name: string;
@@ -42,16 +43,16 @@ function likeness(proposal: Proposal, a: Traits, series: Series, b: Traits): num
   const isSamePace = Math.abs(a.period - b.period) <= 3;
   const isInStep = isSamePace && apart <= NEAR_DAYS;
 
-  // Pay that is added twice raises the figure, and so does a bill that is taken for another.
-  const isOne =
-    series.kind === 'income'
-      ? isSameName || sharesWord || (isInStep && gap < 0.5) || gap < 0.1
-      : a.period === 0 || b.period === 0
-        ? isSameName && apart <= NEAR_DAYS
-        : isSameName ||
-          (sharesWord && (isSameAmount || (isInStep && gap < 0.4))) ||
-          (isInStep && (isSameAmount || (gap < 0.02 && series.amountCents > 5000)));
-  if (!isOne) return 0;
+  function isOne(): boolean {
+    // Pay that is added twice raises the figure, and so does a bill that is taken for another.
+    if (series.kind === 'income') return isSameName || sharesWord || (isInStep && gap < 0.5) || gap < 0.1;
+    if (a.period === 0 || b.period === 0) return isSameName && apart <= NEAR_DAYS;
+    if (isSameName || (sharesWord && (isSameAmount || (isInStep && gap < 0.4)))) return true;
+    if (series.amountCents > DISTINCTIVE_CENTS) return isInStep && (isSameAmount || gap < 0.02);
+    // Small prices recur. Where the user chose both names, two names are two bills.
+    return isInStep && isSameAmount && (proposal.payments.length > 0 || series.source === 'import');
+  }
+  if (!isOne()) return 0;
   return (
     1 +
     (isSameName ? 2 : sharesWord ? 1.5 : 0) +

@@ -5,7 +5,7 @@ import { firstDate, ruleFromDay } from './rule-from';
 import type { Day } from '../calendar/day';
 import { type Cents, sumCents } from '../money/money-format';
 import { PENDING_DAYS } from '../plan/check-in';
-import type { Entry, Household, Series } from '../records';
+import type { Entry, Household, Series, Settings } from '../records';
 
 // What a file means for this household. Whatever would raise the figure waits for the user's tick.
 
@@ -105,6 +105,8 @@ export interface Choices {
   balance?: { cents: Cents; day: Day };
   /** The typed balance already shows the new bills that fell due before it was typed. */
   pastIsPaid?: boolean;
+  /** Only if the user changed them. */
+  holidays?: Settings['holidays'];
 }
 
 /** The proposal without the dates that the balance already accounts for. Null when it has no others. */

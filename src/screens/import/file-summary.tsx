@@ -32,7 +32,7 @@ export function FileSummary({ file }: { file: FileContents }) {
     <>
       <Text color="muted">
         {isStatement
-          ? `${countOf(transactions.length, 'transaction')}, ${format.day(first)} to ${format.day(last)}. A bill that was paid only once in that time is not listed.`
+          ? `${format.style.groupDigits(transactions.length)} transaction${transactions.length === 1 ? '' : 's'}, ${format.day(first)} to ${format.day(last)}. A bill that was paid only once in that time is not listed.`
           : `${countOf(proposals.length, 'row')} can be imported.`}
       </Text>
       {warnings.map((text) => text && <Notice key={text} tone="warning" text={text} />)}

@@ -1,4 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import { useWindowDimensions } from 'react-native';
 
 import { Amount } from '@/components/amount';
 import { IconButton } from '@/components/button';
@@ -13,13 +14,16 @@ import type { Format } from '@/domain/format';
 import type { ReviewItem } from '@/domain/import/review';
 import { describeRepeat } from '@/domain/series/describe';
 
+/** Below this width, the tick, the words, the amount and the pencil do not fit side by side. */
+const ROOMY = 370;
+
 function detailOf({ proposal, existing }: ReviewItem, next: Day | null, format: Format): string {
   const { rule, payments, varies, lapse, amountCents, name, singles = [] } = proposal;
   const last = payments.at(-1);
   if (existing) {
     const alias = existing.name === name ? [] : [`${name} in the file`];
     const was =
-      existing.amountCents === amountCents ? [] : [`Now ${format.money(existing.amountCents)} in your plan`];
+      existing.amountCents === amountCents ? [] : [`Your plan has ${format.money(existing.amountCents)}`];
     return [...was, ...alias, ...(last && lapse ? [`Last paid ${format.day(last.day)}`] : [])].join('\n');
   }
   const when =
@@ -48,8 +52,13 @@ export function ItemRow({ item, next, onTick, onEdit }: Props) {
   const format = useFormat();
   const { proposal, existing, ticked } = item;
   const title = existing?.name ?? proposal.name;
-  const words = { title, detail: detailOf(item, next, format) };
-  const amount = <Amount signed={proposal.kind === 'income'} cents={proposal.amountCents} />;
+  const { width, fontScale } = useWindowDimensions();
+  const isRoomy = width / fontScale >= ROOMY;
+  const words = {
+    title: isRoomy ? title : `${title} · ${format.money(proposal.amountCents)}`,
+    detail: detailOf(item, next, format),
+  };
+  const amount = isRoomy && <Amount cents={proposal.amountCents} />;
   return (
     <Line style={{ gap: 0, paddingRight: space.xs }}>
       <Column grow>

@@ -1,7 +1,6 @@
 import { Amount } from '@/components/amount';
 import { Rows, Section } from '@/components/card';
 import { AmountField } from '@/components/form/amount-field';
-import { ChoiceField } from '@/components/form/choice-field';
 import { TextField } from '@/components/form/text-field';
 import { useForm } from '@/components/form/use-form';
 import { useFormat } from '@/components/format';
@@ -9,6 +8,7 @@ import { Row } from '@/components/row';
 import { useSheets } from '@/components/sheet/sheet-host';
 import { SwitchRow } from '@/components/toggles';
 import { fromIso, toIso } from '@/domain/calendar/day';
+import type { HolidayRegion } from '@/domain/calendar/working-days';
 import type { Proposal } from '@/domain/import/proposal';
 import type { ReviewItem } from '@/domain/import/review';
 import { firstDate } from '@/domain/import/rule-from';
@@ -16,16 +16,10 @@ import { readAmount, readDay, readName } from '@/domain/input';
 import { editableAmount } from '@/domain/money/money-format';
 import type { Rule } from '@/domain/records';
 import { ruleDates } from '@/domain/series/rule';
-import { useHousehold } from '@/store/hooks';
 
+import { ShiftFields } from '../schedule/shift-fields';
 import { FormSheet } from '../shared/form-sheet';
 import { type Pattern, ScheduleFields } from '../shared/schedule-fields';
-
-const SHIFTS: { value: Rule['shift']; label: string }[] = [
-  { value: 'none', label: 'Stays' },
-  { value: 'earlier', label: 'Moves earlier' },
-  { value: 'later', label: 'Moves later' },
-];
 
 function amountHint({ kind, varies }: Proposal): string | undefined {
   return varies
@@ -33,10 +27,16 @@ function amountHint({ kind, varies }: Proposal): string | undefined {
     : undefined;
 }
 
+interface Props {
+  item: ReviewItem;
+  holidays: HolidayRegion | null;
+  onDone: (item: ReviewItem, holidays: HolidayRegion | null) => void;
+}
+
 /** Corrects one proposal, beside the payments that it was inferred from. */
-export function ItemSheet({ item, onDone }: { item: ReviewItem; onDone: (item: ReviewItem) => void }) {
+export function ItemSheet({ item, holidays, onDone }: Props) {
   const format = useFormat();
-  const { holidays } = useHousehold().settings;
+
   const { close } = useSheets();
   const { proposal, existing } = item;
   const { rule, kind, payments } = proposal;
@@ -51,6 +51,7 @@ export function ItemSheet({ item, onDone }: { item: ReviewItem; onDone: (item: R
   const form = useForm({
     initial: {
       isSame: existing !== undefined,
+      holidays,
       name: proposal.name,
       amount: editableAmount(proposal.amountCents, format.style),
       date: toIso(shown),
@@ -70,7 +71,7 @@ export function ItemSheet({ item, onDone }: { item: ReviewItem; onDone: (item: R
     }),
     onSubmit(corrected) {
       // Looking at the payments is not yet a tick.
-      onDone(form.dirty ? corrected : item);
+      onDone(form.dirty ? corrected : item, form.values.holidays);
       close();
     },
   });
@@ -96,17 +97,15 @@ export function ItemSheet({ item, onDone }: { item: ReviewItem; onDone: (item: R
           kind={kind}
           date={form.field('date')}
           pattern={pattern}
-          nextDates={first === null ? [] : ruleDates(ruleWith(first, pattern.value), holidays, { limit: 3 })}
+          holidays={form.values.holidays}
+          nextDates={
+            first === null
+              ? []
+              : ruleDates(ruleWith(first, pattern.value), form.values.holidays, { limit: 3 })
+          }
         />
       )}
-      {!isSame && (
-        <ChoiceField
-          label="On a weekend or bank holiday"
-          options={SHIFTS}
-          value={pattern.value.shift}
-          onChange={(shift) => pattern.onChange({ ...pattern.value, shift })}
-        />
-      )}
+      {!isSame && <ShiftFields pattern={pattern} holidays={form.field('holidays')} />}
       {payments.length > 0 && (
         <Section title="Found from these payments">
           <Rows>

@@ -82,11 +82,17 @@ export function Review({ file, past, onAnother, onReadAsList }: ReviewProps) {
     items: reviewItems(file, household, past.finished, format.today),
     takesBalance: offer?.tickedAtFirst ?? false,
     pastIsPaid: false,
+    holidays: household.settings.holidays,
   }));
 
   const form = useForm({ initial, parse: (values) => values });
-  const { items, takesBalance, pastIsPaid } = form.values;
-  const choices: Choices = { items, pastIsPaid, balance: takesBalance && offer ? offer : undefined };
+  const { items, takesBalance, pastIsPaid, holidays } = form.values;
+  const choices: Choices = {
+    items,
+    pastIsPaid,
+    holidays: holidays === initial.holidays ? undefined : holidays,
+    balance: takesBalance && offer ? offer : undefined,
+  };
   const command = importReviewed(choices);
   const after = usePreview(command);
   const leave = useLeaveGuard(form.dirty);
@@ -96,13 +102,17 @@ export function Review({ file, past, onAnother, onReadAsList }: ReviewProps) {
     form.field('items').onChange(items.map((it) => (it === old ? item : it)));
   function row(item: ReviewItem, index: number) {
     const open = stillOpen(item.proposal, choices, household);
+    const onDone = (corrected: ReviewItem, region: typeof holidays) => {
+      replace(item, corrected);
+      form.field('holidays').onChange(region);
+    };
     return (
       <ItemRow
         key={index}
         item={item}
-        next={open && firstDate(open.rule, household.settings.holidays)}
+        next={open && firstDate(open.rule, holidays)}
         onTick={(ticked) => replace(item, { ...item, ticked })}
-        onEdit={() => sheets.show(<ItemSheet item={item} onDone={(corrected) => replace(item, corrected)} />)}
+        onEdit={() => sheets.show(<ItemSheet item={item} holidays={holidays} onDone={onDone} />)}
       />
     );
   }

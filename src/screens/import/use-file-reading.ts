@@ -6,6 +6,8 @@ import type { FileContents } from '@/domain/import/read-file';
 import { type Answers, checkFileSize, FileRefusal } from '@/domain/import/reading';
 import { useHousehold } from '@/store/hooks';
 
+import { loadReader } from './load-reader';
+
 export type FileReading =
   | { status: 'idle'; error?: string }
   | { status: 'reading'; name: string; share: number }
@@ -34,7 +36,7 @@ export function useFileReading() {
   async function read(name: string, bytes: Uint8Array, answers: Answers) {
     const mine = ++attempt.current;
     setReading({ status: 'reading', name, share: 0 });
-    const { readFile } = await import('@/domain/import/read-file');
+    const { readFile } = await loadReader();
     const work = readFile(bytes, { format, holidays, answers });
     for (let drawnAt = Date.now(); attempt.current === mine;) {
       const step = work.next();

@@ -60,7 +60,8 @@ function settleShown(draft: Draft, { payments }: Proposal, seriesId: string) {
 export const importReviewed =
   (choices: Choices): Command =>
   (draft) => {
-    const { items, balance } = choices;
+    const { items, balance, holidays } = choices;
+    if (holidays !== undefined) draft.setSettings({ holidays });
     const before = draft.household.series;
     if (balance) {
       checkIn({ amountCents: balance.cents })(draft);

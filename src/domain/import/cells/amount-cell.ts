@@ -36,9 +36,12 @@ function toTwoDecimals(text: string, mark: DecimalMark): string {
 /** Null for anything but an amount. A credit or debit marker gives the sign. */
 export function readAmountCell(cell: string, mark: DecimalMark): Cents | null {
   if (cell === '') return null;
-  if (PLAIN.test(cell)) return Number(cell.replace(/[^-\d]/g, '')) || 0;
+  if (PLAIN.test(cell)) {
+    const digits = cell.slice(0, -3).replace('.', '') + cell.slice(-2);
+    return Number(digits) || Number(digits.replace(/[^-\d]/g, '')) || 0;
+  }
   const marker = markerOf(cell);
-  const text = (marker ? cell.replace(MARKER, '$2') : cell).replace(/^'/, '');
+  const text = (marker ? cell.replace(MARKER, '$2') : cell).normalize('NFKC').replace(/^'/, '');
   const reading = parseAmount(toTwoDecimals(text, mark), mark);
   if (!('cents' in reading)) return null;
   return marker ? marker * Math.abs(reading.cents) || 0 : reading.cents;

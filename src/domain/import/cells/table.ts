@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { best, commonest, count } from '../collections';
-import { checkRowCount, type Work } from '../reading';
+import { checkRowCount, FileRefusal, type Work } from '../reading';
 
 export interface TableRow {
   /** In the file, from 1. */
@@ -10,6 +10,7 @@ export interface TableRow {
 }
 
 const DELIMITERS = ['\t', ';', '|', ','];
+const LONGEST_LINE = 100_000;
 const LINES_TO_JUDGE = 80;
 const LINES_PER_PAUSE = 2000;
 /** A quoted cell that runs over more lines than this was opened by a stray quote. */
@@ -81,6 +82,10 @@ export function* readTable(text: string, share: number): Work<TableRow[]> {
     .split('\n');
   const filled = lines.filter((line) => line !== '');
   checkRowCount(filled.length);
+  if (filled.some((line) => line.length > LONGEST_LINE))
+    throw new FileRefusal(
+      'This file has a line that is too long to be a row. Choose a CSV, OFX or QFX file.',
+    );
   const delimiter = delimiterOf(filled.slice(0, LINES_TO_JUDGE));
   const split = splitter(delimiter);
   // Papa takes a quote after a space for text.

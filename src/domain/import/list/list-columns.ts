@@ -76,6 +76,7 @@ function byHeadings(rows: TableRow[]): ListLayout | undefined {
     );
     const isSurelyList =
       headings.includes('record') ||
+      (hasRepeats && !isBankLike) ||
       (columns.name !== undefined &&
         (hasRepeats ||
           (hasNoDates && (columns.date === undefined || hasDaysOfMonth)) ||

@@ -96,10 +96,14 @@ function fitsWithin(payments: Transaction[], search: Search): Fit[] {
   return without(rest, lanes).length <= rest.length / 3 ? [...fits, ...lanes] : fits;
 }
 
-/** Bills that really fall twice a month do so at its start or end. Other pairs of dates are two bills. */
-function isTwoBills({ rule }: Fit, { kind }: Search): boolean {
+/** A bill that really falls twice a month has one amount, and a date at the month's start or end. */
+function isTwoBills({ rule, payments }: Fit, { kind }: Search): boolean {
   const dates = rule.repeat.on && 'dates' in rule.repeat.on ? rule.repeat.on.dates : [];
-  return kind === 'bill' && dates.length === 2 && dates.every((date) => date > 1 && date < 30);
+  return (
+    kind === 'bill' &&
+    dates.length === 2 &&
+    (!isSteady(payments) || dates.every((date) => date > 1 && date < 30))
+  );
 }
 
 function fitsOfPayee(payments: Transaction[], search: Search): Fit[] {

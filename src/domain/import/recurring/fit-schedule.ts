@@ -154,9 +154,11 @@ export function fitSchedule(
 ): Fit | undefined {
   const days = payments.map(({ day }) => day);
   let top: Fit | undefined;
+  // Money that often moves at weekends is not shifted off them.
+  const shifts = count(days, (day) => weekday(day) % 6 === 0) > days.length / 4 ? SHIFTS.slice(0, 1) : SHIFTS;
   for (const cadence of CADENCES.filter((it) => isPlausible(days, it))) {
     const rules = candidates(days, cadence);
-    for (const shift of SHIFTS) {
+    for (const shift of shifts) {
       for (const rule of rules) {
         const fit = measure({ ...rule, shift }, cadence, payments, kind, holidays);
         if (fit.score === payments.length) return fit;

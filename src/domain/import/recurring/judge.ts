@@ -72,11 +72,11 @@ export function isConvincing(fit: Fit, outOf: number, kind: Series['kind'], sele
       (steady ? drift <= 1.5 && (isNamed || !isFrequent) : isNamed && !isFrequent && spread < 2)
     );
   if (steady) {
-    if (isFrequent) return isNamed || (found >= 4 && drift <= 0.5 && missed <= found / 5);
+    if (isFrequent) return isNamed || (found >= 4 && drift <= (found >= 8 ? 1 : 0.5) && missed <= found / 5);
     return selection === 'all' || isNamed || (drift <= 1.2 && found - missed >= 3);
   }
   // A weekly shop is as regular as a bill, but never costs the same.
-  if (isFrequent) return isNamed && spread < 1.15 && drift <= 0.5 && new Set(sizes).size > 2;
+  if (isFrequent) return isNamed && spread < 2 && drift <= 0.5 && new Set(sizes).size > 2;
   if (isNamed) return true;
   return strays === 0 && spread < 4 && drift <= (found - missed >= 5 ? 2 : found - missed >= 4 ? 1.25 : 0.34);
 }

@@ -10,7 +10,8 @@ const LEAD = new RegExp(
     'point of sale|pos|eftpos|contactless|purchase|debit|credit(?! card| union| one)|withdrawal|deposit|external|electronic|automatic|automated',
     'direct (?:debit|credit|deposit|dep)|standing order|(?:bank )?giro credit|faster payments?(?: receipt| received)?',
     'pre ?authori[sz]ed|(?:online |web |internet |misc )?(?:bill )?(?:payment|pmt|pay)|ach|eft|bacs|bpay|orig co name',
-    'dd|d d|ddr|so|sto|s o|bgc|fpi|fpo|bp|deb|vis|cr|dr|pad|to|from|at|on|ref|pending|[cd]',
+    '(?:internet|online|mobile) banking|electronic funds transfer|(?:interac )?e ?transfer|interac|retail|idp|zelle|osko|paypal inst xfer|send',
+    'payroll|salary|wages|dd|d d|ddr|so|sto|s o|bgc|fpi|fpo|bp|deb|vis|cr|dr|pad|to|from|at|on|ref|pending|[cd]',
     'sepa|(?:basis|folge)?lastschrift|dauerauftrag|gutschrift|uberweisung|kartenzahlung|prlv|prelevement|vir|virement|carte|cb|paiement',
     'ordre (?:e ?banking|permanent)|recibo|adeudo|pago en|compra en|addebito|sdd|bonifico|incasso',
   ].join('|')})(?: |$)`,
@@ -18,24 +19,28 @@ const LEAD = new RegExp(
 /** What follows the name: references, and how or where it was paid. */
 const TAIL = exactly(
   'ref|reference|id|ppd|ccd|web|des|indn|conf|confirmation|mandate|acct|on|card|ach|dd|ddr|sto|bgc|bacs|fpi|fpo|entry|orig',
+  'ltd|limited|inc|llc|llp|plc|corp|pty|gmbh|bv|sarl',
   'autopay|auto|epay|billpay|pymt|pmt|payment|payments|debit|purchase|recurring|direct|dir|dirdep|monthly|value|www|https?',
 );
 /** Pairs in which such a word is part of the name. */
 const IN_A_NAME = /^(?:credit card$|(?:auto|direct) (?:loan|ins|fin|lease))/;
 /** A number of two digits or more, or a code that mixes digits and capitals. */
 const REFERENCE = /\b[A-Z]{0,3}\d+[A-Z]*\d[A-Z\d]*|\b[A-Z]+\d[A-Z]+[A-Z\d]*|\d\d+/g;
-const LEGAL_FORM = exactly(
-  'ltd|limited|inc|llc|llp|plc|corp|co|pty|gmbh|ag|bv|sarl|sa|sl|ab|com|and|of|the|for|',
+/** What may be left at a name's end: half a phrase, a short legal form, or a state or country. */
+const LEFT_OVER = exactly(
+  'and|of|the|for|co|ag|sa|sl|ab|com|us|usa|uk|gb|gbr|au|aus|ca|ny|tx|wa|fl|il|or|ga|nj|nsw|vic|qld|bc|',
 );
 const MONTH = exactly(
   'jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sept?(?:ember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?',
 );
 /** A payment service writes itself before the merchant: "SQ *CORNER SHOP". */
 const PROCESSOR = /\b(?:paypal|pp|sq|tst|sp|sumup|zettle|iz|apl|dnh|py|fs|paddle(?:\.net)?) ?\* ?(?=\S)/i;
+/** What follows a web address is a path or a place. */
+const DOMAIN = /(?: \w)?\.(?:com|co|net|org|tv|io|de|fr|ca)\b(?:\.[a-z]{2}\b)?/gi;
 const SMALL_WORD = exactly('of|and|the|to|for|de|du|la|der|und');
 /** Short words that are not initials. */
 const SAYABLE = exactly(
-  '[^aeiou][aeiouy][^aeiou]|[^aeiou][aeiou][aeiouy]|the|one|oak|air|old|eye|art|inn|ins|elm|ash|app|sky|mr|ms|my|st|.{4,}',
+  '[^aeiou][aeiouy][^aeiou]|[^aeiou][aeiou][aeiouy]|the|one|oak|air|old|eye|art|inn|ins|elm|ash|app|sky|no|mr|ms|my|st|.{4,}',
 );
 const MOST_WORDS = 4;
 const LONGEST_TEXT = 160;
@@ -52,7 +57,7 @@ interface Token {
 
 function tokenOf(written: string): Token {
   const text = written.replace(/^[-.']+|[-.']+$/g, '').replace(/^([a-z]{4,})-?\d{3,}$/i, '$1');
-  const isReference = /\d/.test(text) && !/^(?:[a-z]\d|\d[a-z]{4,}|\d-[a-z]+)$/i.test(text);
+  const isReference = /\d|^x{3,}$/i.test(text) && !/^(?:[a-z]\d|\d[a-z]{4,}|\d-[a-z]+)$/i.test(text);
   if (isReference) return { text, folded: '0', isReference, isMonth: false, isTail: false };
   const folded = fold(text).replaceAll(' ', '');
   return { text, folded, isReference, isMonth: MONTH.test(folded), isTail: TAIL.test(folded) };
@@ -72,7 +77,8 @@ function titleCase({ text, folded }: Token, index: number): string {
 function startOfName(tokens: Token[]): number {
   let start = 0;
   for (let token = tokens[0]; token; token = tokens[start]) {
-    const isDate = token.isMonth && tokens[start - 1]?.isReference;
+    const isDate =
+      token.isMonth && (tokens[start - 1]?.isReference || (start > 0 && tokens[start + 1]?.isReference));
     const lead =
       !token.folded || token.isReference || isDate
         ? ''
@@ -97,7 +103,7 @@ function wordsOfName(tokens: Token[]): Token[] {
     if (token.text === BREAK || token.isReference || (isTail && index > 0)) break;
     if (token.text && !words.some(({ text }) => text === token.text)) words.push(token);
   }
-  while (words.length > 1 && LEGAL_FORM.test(words.at(-1)?.folded ?? '')) words.pop();
+  while (words.length > 1 && LEFT_OVER.test(words.at(-1)?.folded ?? '')) words.pop();
   return words;
 }
 
@@ -110,7 +116,8 @@ export function payeeNamer(): (payee: string) => string {
   const nameIn = remembering((text) => {
     const tokens = text
       .replace(PROCESSOR, '')
-      .replace(/\bwww\.|\.(?:com|co|net|org|tv|io|de|fr|ca)\b(?:\.[a-z]{2}\b)?|^\[\w\w\]/gi, ' ')
+      .replace(/\bwww\.|^\[\w\w\]/gi, '')
+      .replace(DOMAIN, ` ${BREAK} `)
       .replace(/ {3,}|[,;|\t\n(]| - /g, ` ${BREAK} `)
       .split(/[\s*/:_#")]+/)
       .filter(Boolean)

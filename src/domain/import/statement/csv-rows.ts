@@ -1,5 +1,6 @@
 import type { Layout } from './layout';
 import { directionOf, type Entry } from './signs';
+import { BALANCE } from './stated-balance';
 import type { Day } from '../../calendar/day';
 import type { Cents } from '../../money/money-format';
 import { isBlankAmount, markerOf, readAmountCell } from '../cells/amount-cell';
@@ -113,10 +114,15 @@ export function* readCsvRows(
   const saysPending = remembering((cell) => PENDING.test(fold(cell)));
   const saysNeverMoved = remembering((cell) => NEVER_MOVED.test(fold(cell)));
   const heading = layout.header[dates[0] ?? 0];
-  const firstMoneyColumn = layout.amount ?? Math.min(layout.moneyIn ?? Infinity, layout.moneyOut ?? Infinity);
+
+  /** A notice, such as a change of interest rate, moves no money. Only the balance can show that. */
+  function leavesBalance(index: number): boolean {
+    const [before, own, after] = [-1, 0, 1].map((step) => body[index + step]?.cells[layout.balance ?? -1]);
+    return own === '' || (own !== undefined && (own === before || own === after));
+  }
 
   /** Gives the cause when the row cannot be read. */
-  function readRow(row: TableRow): string | void {
+  function readRow(row: TableRow, index: number): string | void {
     const dateCell = cellAt(row, dates[0]);
     const status = cellAt(row, layout.status);
     if (dateCell === heading || (status && saysNeverMoved(status))) return;
@@ -137,7 +143,8 @@ export function* readCsvRows(
     if (cents === undefined) {
       // A description that runs on to a row of its own says who was paid.
       if (previous && !isTransaction && !dateCell) previous.payee += `  ${payee}`;
-      return isTransaction && row.cells.length <= firstMoneyColumn ? 'It has no amount.' : undefined;
+      if (BALANCE.test(fold(payee))) return void found.summaries.push(row);
+      return isTransaction && !leavesBalance(index) ? 'It has no amount.' : undefined;
     }
     if (typeof cents === 'string') return isTransaction ? `${quoted(cents)} is not an amount.` : undefined;
     if (!isTransaction && dateCell) return `${quoted(dateCell)} is not a date.`;
@@ -159,9 +166,9 @@ export function* readCsvRows(
     });
   }
 
-  yield* visit(body, shares, (written) => {
+  yield* visit(body, shares, (written, index) => {
     const row = toUsualWidth(written, layout);
-    const cause = row ? readRow(row) : 'It has more columns than the other rows.';
+    const cause = row ? readRow(row, index) : 'It has more columns than the other rows.';
     if (cause) found.problems.push({ where: `Line ${written.line}`, text: cause });
   });
   return found;

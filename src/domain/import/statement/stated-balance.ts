@@ -4,12 +4,12 @@ import { type DecimalMark, readAmountCell } from '../cells/amount-cell';
 import { anyWord, fold } from '../cells/fold';
 import type { TableRow } from '../cells/table';
 
-const BALANCE = /\b(?:balance|solde)\b|saldo|kontostand/;
+export const BALANCE = /\b(?:bal|balance|solde)\b|saldo|kontostand/;
 const OPENING =
   /\b(?:open|begin|start|previous|prior|brought|b f|ini[tczs]|anterior|ancien|preced|anfang|alter)/;
 const NOT_A_BALANCE = anyWord('average|minimum|limit|points|rewards?');
 const AVAILABLE = anyWord('available|avail|disponible|disponibile|verfugbar\\w*');
-const DATE_IN_TEXT = /\d{1,4}[-/.]\d\d?[-/.]\d{2,4}|\d\d? [a-z]{3,9} \d{4}/i;
+const DATE_IN_TEXT = /\d{1,4}[-/.]\d\d?[-/.]\d{2,4}|\d\d? [a-z]{3,9} \d{4}|\b20\d{6}\b/i;
 
 export interface StatedBalance {
   openingCents?: Cents;
@@ -27,7 +27,7 @@ export function statedBalance(
   const stated: StatedBalance = {};
   for (const row of rows) {
     // A title may have its label and its value in one cell.
-    const cells = row.cells.flatMap((cell) => cell.slice(0, 200).split(/: |(?<=[-/.]\d{4}) /));
+    const cells = row.cells.flatMap((cell) => cell.slice(0, 200).split(/: | as (?:of|at) |(?<=[-/.]\d{4}) /));
     const label = fold(cells.join(' '));
     if (!BALANCE.test(label) || NOT_A_BALANCE.test(label)) continue;
     const afterLabel = cells.slice(cells.findIndex((cell) => BALANCE.test(fold(cell))) + 1);
