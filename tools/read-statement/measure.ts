@@ -8,15 +8,15 @@ import { toCsv, toOfx } from './write-statement';
 
 // The figures in docs/importing.md.
 
-const SIZES = [12_500, 25_000, 50_000, 100_000];
+const SIZES = [25_000, 50_000, 100_000];
 const RUNS = 3;
 
 /** The median processor time for ten years of one household, and for the same rows in half a year. */
 function speed() {
   for (const days of [3650, 183]) {
     for (const size of SIZES) {
-      const usual = generate(1, days).rows.length;
-      const made = generate(1, days, (size / usual) * 2);
+      let made = generate(1, days);
+      for (let scale = 2; made.rows.length < size; scale *= 2) made = generate(1, days, scale);
       const rows = made.rows.filter(
         (_, index, all) =>
           Math.floor(((index + 1) * size) / all.length) > Math.floor((index * size) / all.length),

@@ -79,18 +79,21 @@ export function Review({ file, past, onAnother, onReadAsList }: ReviewProps) {
   const { save } = useActions();
   const offer = balanceOffer(file, household, past.recorded);
   const [initial] = useState(() => ({
-    items: reviewItems(file, household, past.finished, format.today),
+    found: {
+      items: reviewItems(file, household, past.finished, format.today),
+      holidays: household.settings.holidays,
+    },
     takesBalance: offer?.tickedAtFirst ?? false,
     pastIsPaid: false,
-    holidays: household.settings.holidays,
   }));
 
   const form = useForm({ initial, parse: (values) => values });
-  const { items, takesBalance, pastIsPaid, holidays } = form.values;
+  const { found, takesBalance, pastIsPaid } = form.values;
+  const { items, holidays } = found;
   const choices: Choices = {
     items,
     pastIsPaid,
-    holidays: holidays === initial.holidays ? undefined : holidays,
+    holidays: holidays === initial.found.holidays ? undefined : holidays,
     balance: takesBalance && offer ? offer : undefined,
   };
   const command = importReviewed(choices);
@@ -98,14 +101,11 @@ export function Review({ file, past, onAnother, onReadAsList }: ReviewProps) {
   const leave = useLeaveGuard(form.dirty);
   const text = outcome(choices);
 
-  const replace = (old: ReviewItem, item: ReviewItem) =>
-    form.field('items').onChange(items.map((it) => (it === old ? item : it)));
+  const replace = (old: ReviewItem, item: ReviewItem, region = holidays) =>
+    form.field('found').onChange({ items: items.map((it) => (it === old ? item : it)), holidays: region });
   function row(item: ReviewItem, index: number) {
     const open = stillOpen(item.proposal, choices, household);
-    const onDone = (corrected: ReviewItem, region: typeof holidays) => {
-      replace(item, corrected);
-      form.field('holidays').onChange(region);
-    };
+    const onDone = (corrected: ReviewItem, region: typeof holidays) => replace(item, corrected, region);
     return (
       <ItemRow
         key={index}
