@@ -17,9 +17,7 @@ function draw() {
   // A picture drawn before midnight is still up after it, so it takes the next day's figure, never higher.
   const later = snapshotOn(timeline, localDay(new Date(Date.now() + PICTURE_LASTS_MS)));
   const { safeCents, amount, amountLabel } = later;
-  return (
-    <AndroidLayout {...snapshotOn(timeline, localDay(new Date()))} {...{ safeCents, amount, amountLabel }} />
-  );
+  return AndroidLayout({ ...snapshotOn(timeline, localDay(new Date())), safeCents, amount, amountLabel });
 }
 
 export function registerWidgets(): void {
