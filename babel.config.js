@@ -14,5 +14,7 @@ const basePathAtRunTime = ({ template }) => ({
 
 module.exports = (api) => ({
   presets: ['babel-preset-expo'],
+  // jest has no import() of its own.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
   plugins: api.caller((caller) => caller?.platform === 'web') ? [basePathAtRunTime] : [],
 });

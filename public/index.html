@@ -14,25 +14,24 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#F5F6F3" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0E1512" media="(prefers-color-scheme: dark)" />
-    <base href="/" />
     <title>Safe Spending</title>
-    <link rel="manifest" href="/manifest.webmanifest" />
-    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
-    <link rel="apple-touch-icon" href="/icon-192.png" />
-    <link rel="preload" href="/inter-latin.woff2" as="font" type="font/woff2" crossorigin />
+    <link rel="manifest" href="manifest.webmanifest" />
+    <link rel="icon" href="icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="icon-192.png" />
+    <link rel="preload" href="inter-latin.woff2" as="font" type="font/woff2" crossorigin />
     <style>
       @font-face {
         font-family: Inter;
         font-weight: 100 900;
         font-display: swap;
-        src: url(/inter-latin-ext.woff2) format('woff2');
+        src: url(inter-latin-ext.woff2) format('woff2');
         unicode-range: U+0100-02FF, U+1E00-1EFF, U+20A0-20AB, U+20AD-20C0;
       }
       @font-face {
         font-family: Inter;
         font-weight: 100 900;
         font-display: swap;
-        src: url(/inter-latin.woff2) format('woff2');
+        src: url(inter-latin.woff2) format('woff2');
         unicode-range: U+0000-00FF, U+2000-206F, U+20AC, U+2122, U+2212;
       }
       html,

@@ -99,7 +99,7 @@ test('acceptance 9: a bill due in two days reminds at the reminder time, and onc
 test('saving a bill three times gives one reminder', async () => {
   await launchWithReminder();
   for (const name of ['Mobile', 'Cell', 'Line']) {
-    await act(async () => router.push(`/bill/${billReminders()[0].data.items[0].seriesId}`));
+    await act(async () => router.push(`/bill?id=${billReminders()[0].data.items[0].seriesId}`));
     await type('Biller', name);
     await tap('Save');
     await waitFor(() => expect(billReminders()).toMatchObject([{ title: `${name} is due in 2 days` }]));

@@ -1,5 +1,5 @@
 // Builds the web app into dist/, unless nothing that goes into it has changed.
-import { copyFileSync, rmSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 
 import { expo, resolve } from './expo.mjs';
 import { unlessFresh } from './stamp.mjs';
@@ -17,10 +17,20 @@ const INPUTS = [
   'tools/copy-recognizer.mjs',
 ];
 
+const SCRIPTS = '_expo/static/js/web';
+
 await unlessFresh('dist/.built', INPUTS, async () => {
   console.error('Building the web app…');
   rmSync('dist', { recursive: true, force: true });
   expo('export', '--platform', 'web', '--output-dir', 'dist');
+
+  // Expo writes its scripts' addresses from the host's root. Relative ones work from any folder.
+  const scripts = readdirSync(`dist/${SCRIPTS}`).map((name) => `${SCRIPTS}/${name}`);
+  for (const file of ['index.html', ...scripts].map((name) => `dist/${name}`)) {
+    writeFileSync(file, readFileSync(file, 'utf8').replaceAll(`"/${SCRIPTS}/`, `"./${SCRIPTS}/`));
+  }
+  // Static hosts answer an unknown address, such as a screen's, with this file.
+  copyFileSync('dist/index.html', 'dist/404.html');
 
   for (const subset of ['latin', 'latin-ext']) {
     const font = resolve(`@fontsource-variable/inter/files/inter-${subset}-wght-normal.woff2`);

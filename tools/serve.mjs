@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 // Serves the built web app on loopback.
 import { createServer } from 'node:http';
 import { fileURLToPath } from 'node:url';

@@ -20,10 +20,12 @@ interface FrameProps {
   children?: ReactNode;
 }
 
-function Frame({ title, onBack, action, footer, children }: FrameProps) {
+/** A screen without its scrolling. */
+export function Frame({ title, onBack, action, footer, children }: FrameProps) {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
+      role="main"
       behavior="padding"
       style={[styles.fill, { backgroundColor: useColors().background }]}
     >

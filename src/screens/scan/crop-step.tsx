@@ -1,16 +1,15 @@
 import { useNavigation } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import CropGlyph from 'lucide-react-native/icons/crop';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, IconButton } from '@/components/button';
+import { Button } from '@/components/button';
+import { Frame } from '@/components/screen';
 import { Segmented } from '@/components/segmented';
 import { Column, Line } from '@/components/stack';
-import { Heading, Text } from '@/components/text';
-import { column, space, useColors } from '@/components/theme';
+import { Text } from '@/components/text';
+import { column, space } from '@/components/theme';
 import type { Picture } from '@/device/picture/picture';
 import { type Crop, type Edge, type Framing, trimEdge, turn, WHOLE } from '@/domain/crop';
 
@@ -42,7 +41,7 @@ interface Props {
 export function CropStep({ picture, initial, onBack, onRead }: Props) {
   const [framing, setFraming] = useState(initial);
   const [withButtons, setWithButtons] = useState(false);
-  const { top, bottom } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const navigation = useNavigation();
   const setCrop = (crop: Crop) => setFraming({ ...framing, crop });
 
@@ -52,14 +51,11 @@ export function CropStep({ picture, initial, onBack, onRead }: Props) {
   }, [navigation]);
 
   return (
-    <View style={{ flex: 1, backgroundColor: useColors().background, paddingTop: top }}>
-      <Line gap="xs" style={[column, { padding: space.s }]}>
-        <IconButton label="Back" glyph={ChevronLeft} onPress={onBack} />
-        <Heading level={1} variant="heading" style={{ flex: 1 }}>
-          Crop
-        </Heading>
-        <Button compact kind="plain" label="Reset" onPress={() => setFraming(WHOLE)} />
-      </Line>
+    <Frame
+      title="Crop"
+      onBack={onBack}
+      action={<Button compact kind="plain" label="Reset" onPress={() => setFraming(WHOLE)} />}
+    >
       <CropStage picture={picture} framing={framing} onChange={setCrop} />
       <Column gap="s" style={[column, { padding: space.l, paddingBottom: Math.max(bottom, space.l) }]}>
         {withButtons ? (
@@ -82,6 +78,6 @@ export function CropStep({ picture, initial, onBack, onRead }: Props) {
         </Line>
         <Button label="Read bill" onPress={() => onRead(framing)} />
       </Column>
-    </View>
+    </Frame>
   );
 }

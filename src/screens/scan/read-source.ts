@@ -6,12 +6,10 @@ import { pageFromText } from '@/domain/bill-reading/page';
 import type { BillReading, ReadingContext } from '@/domain/bill-reading/reading';
 import type { Framing } from '@/domain/crop';
 
-import { loadParser, loadRecognizer } from './lazy-readers';
-
 export type Source = { picture: Picture; framing: Framing } | { text: string };
 
 async function recognize(picture: Picture, framing: Framing, options: ReadOptions) {
-  const { deviceReader } = await loadRecognizer();
+  const { deviceReader } = await import('@/device/bill-text/device-reader');
   const framed = await framedCopy(picture, framing);
   try {
     return await deviceReader.read(framed, options);
@@ -26,7 +24,7 @@ export async function readSource(
   context: ReadingContext,
   options: ReadOptions,
 ): Promise<BillReading | null> {
-  const { readBill } = await loadParser();
+  const { readBill } = await import('@/domain/bill-reading/read-bill');
   const page =
     'text' in source ? pageFromText(source.text) : await recognize(source.picture, source.framing, options);
   const reading = readBill(page, context);

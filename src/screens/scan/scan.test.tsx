@@ -8,12 +8,6 @@ import { Linking } from 'react-native';
 import { readPicture, writePicture } from '../../../tests/support/fixture-reader';
 import { launch, type } from '../../../tests/support/phone-app';
 
-// Jest runs no `import()`.
-jest.mock('./lazy-readers', () => ({
-  loadParser: async () => jest.requireActual('@/domain/bill-reading/read-bill'),
-  loadRecognizer: async () => jest.requireActual('@/device/bill-text/device-reader'),
-}));
-
 const WATER = 'Riverside Water\nAmount due 62.15\nDue 01/12/2027';
 const UNREAD = "Couldn't read this bill — enter details";
 

@@ -10,7 +10,7 @@ import { SeriesEditor } from './series-editor';
 import { goBack, NEW } from '../shared/navigation';
 
 function EditorRoute({ kind }: { kind: Series['kind'] }) {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id = NEW } = useLocalSearchParams<{ id?: string }>();
   const { series } = useHousehold();
   // As it was when the editor opened, so that the form outlives a delete and can tell what was changed.
   const [original, setOriginal] = useState(() => series.find((it) => it.id === id && it.kind === kind));

@@ -8,6 +8,7 @@ export function goBack() {
   else router.replace('/');
 }
 
-export const openEditor = ({ kind, id }: Pick<Series, 'kind' | 'id'>) => router.push(`/${kind}/${id}`);
+export const openEditor = ({ kind, id }: Pick<Series, 'kind' | 'id'>) =>
+  router.push({ pathname: `/${kind}`, params: { id } });
 
 export const NEW = 'new';

@@ -1,2 +1,0 @@
-export const loadParser = () => import('@/domain/bill-reading/read-bill');
-export const loadRecognizer = () => import('@/device/bill-text/device-reader');
