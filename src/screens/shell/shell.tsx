@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 
 import { FormatContext } from '@/components/format';
 import { SheetHost } from '@/components/sheet/sheet-host';
@@ -56,7 +56,7 @@ export function Shell() {
     return () => void store.close();
   }, [store]);
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: useColors().background }}>
+    <View style={{ flex: 1, backgroundColor: useColors().background }}>
       <StatusBar style="auto" />
       <SessionProvider store={store}>
         <HomeAfterOnboarding />
@@ -68,6 +68,6 @@ export function Shell() {
           </RestoreNoticeProvider>
         </AppLock>
       </SessionProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
