@@ -61,6 +61,8 @@ describe('the amount', () => {
     ["Total CHF 1'234.50", 123450],
     ['Amount due 1,23,456.00', 12345600],
     ['Amount due $85', 8500],
+    ['Amount due $.99', 99],
+    ['Balance brought forward £10.00\nTotal charges £52.15\nBalance carried forward £62.15', 6215],
     ['Te betalen € 85,-', 8500],
     ['Amount due........62.15', 6215],
     ['Amount due - $62.15', 6215],

@@ -33,6 +33,7 @@ export function findFigures(folded: string): Figure[] {
 
     let hasCurrency = CURRENCY_BEFORE.test(before) || CURRENCY_AFTER.test(after);
     let [, whole = number, fraction] = /^(.*\d) ?[.,] ?(\d\d)$/.exec(number) ?? [];
+    if (/[$£€]\.$/.test(before) && number.length === 2) [whole, fraction] = ['0', number];
     if (!fraction && (hasCurrency || after.startsWith('€'))) {
       fraction = RAISED_CENTS.exec(after)?.[1];
       hasCurrency ||= !!fraction;

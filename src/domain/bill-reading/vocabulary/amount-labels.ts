@@ -3,29 +3,30 @@
  * Case, accents, spaces and punctuation do not matter, and the longest phrase that fits wins.
  */
 export const AMOUNT_LABELS = {
-  due: `amount due, total due, balance due, total amount due, total balance due, payment due, total payment due,
-    amount now due, total now due, now due, due now, amount payable, total payable, balance payable,
-    net payable, net amount due, net amount payable, net due, sum due, sum payable, amount to pay, total to pay,
-    balance to pay, left to pay, to pay now, amount to be paid, total to be paid, please pay, pay this amount,
-    pay now amount, amount owed, amount owing, total owed, total owing, balance owing, balance owed, you owe,
-    i owe, you need to pay, what you pay, you pay, amount outstanding, total outstanding, due this month,
-    due this period, total charges due, amount you owe, patient responsibility, your responsibility,
-    patient balance, patient portion, your portion, your share, premium due, rent due, total tax due,
-    total taxes due, payment amount, please remit, payment required, bill is, bill comes to,
-    on time amount, payable amount, due amount, renewal premium, renewal price,
+  due: `amount due, total due, balance due, total amount due, total balance due, payment due,
+    total payment due, amount now due, total now due, now due, due now, amount payable, total payable,
+    balance payable, net payable, net amount due, net amount payable, net due, sum due, sum payable,
+    amount to pay, total to pay, balance to pay, left to pay, to pay now, amount to be paid,
+    total to be paid, please pay, pay this amount, pay now amount, amount owed, amount owing, total owed,
+    total owing, balance owing, balance owed, you owe, i owe, you need to pay, what you pay, you pay,
+    amount outstanding, total outstanding, due this month, due this period, total charges due,
+    amount you owe, patient responsibility, your responsibility, patient balance, patient portion,
+    your portion, your share, premium due, rent due, total tax due, total taxes due, payment amount,
+    please remit, payment required, bill is, bill comes to, on time amount, payable amount, due amount,
+    renewal premium, renewal price, please transfer,
 
-    total a pagar, importe a pagar, cantidad a pagar, monto a pagar, saldo a pagar, valor a pagar, neto a pagar,
-    a pagar, total a abonar, importe a ingresar, total a ingresar, importe pendiente, saldo pendiente,
-    total pendiente, total adeudado, monto adeudado, saldo adeudado, cantidad adeudada, pago total,
-    pago para no generar intereses, pague esta cantidad,
+    total a pagar, importe a pagar, cantidad a pagar, monto a pagar, saldo a pagar, valor a pagar,
+    neto a pagar, a pagar, total a abonar, importe a ingresar, total a ingresar, importe pendiente,
+    saldo pendiente, total pendiente, total adeudado, monto adeudado, saldo adeudado, cantidad adeudada,
+    pago total, pago para no generar intereses, pague esta cantidad,
 
-    net a payer, total a payer, montant a payer, solde a payer, reste a payer, somme a payer, a payer, a regler,
-    montant a regler, net a regler, montant du, total du ttc, solde du, somme due, restant du, reste du,
-    montant exigible, reste a charge,
+    net a payer, total a payer, montant a payer, solde a payer, reste a payer, somme a payer, a payer,
+    a regler, montant a regler, net a regler, montant du, total du ttc, solde du, somme due, restant du,
+    reste du, montant exigible, reste a charge,
 
     zu zahlen, zu zahlender betrag, zahlbetrag, zahlungsbetrag, falliger betrag, offener betrag, restbetrag,
     uberweisungsbetrag, gesamtforderung, nachzahlung, nachzahlungsbetrag, forderungsbetrag, zu uberweisen,
-    zu bezahlen, restforderung,
+    zu bezahlen, restforderung, uberweisen sie,
 
     te betalen, totaal te betalen, nog te betalen, te voldoen, openstaand bedrag, verschuldigd bedrag,
     bij te betalen, over te maken`,
@@ -43,30 +44,33 @@ export const AMOUNT_LABELS = {
 
     abbuchungsbetrag, wird abgebucht, buchen wir, monatlicher abschlag, neuer abschlag, monatsbeitrag,
 
-    incassobedrag, wordt afgeschreven, termijnbedrag, maandbedrag`,
+    incassobedrag, wordt afgeschreven, wij schrijven, termijnbedrag, maandbedrag`,
 
   instalment: `first instalment, first installment, next instalment, next installment, instalment due,
     installment due, instalment amount, installment amount, st instalment, st installment, next payment,
-    first payment, primer plazo, proxima cuota, prochaine mensualite, erste rate, nachste rate, eerste termijn`,
+    first payment, primer plazo, proxima cuota, prochaine mensualite, erste rate, nachste rate,
+    eerste termijn`,
 
-  balance: `new balance, closing balance, statement balance, current balance, account balance, total balance,
-    outstanding balance, balance outstanding, ending balance, your balance, balance now,
+  balance: `new balance, closing balance, statement balance, current balance, account balance,
+    total balance, outstanding balance, balance outstanding, ending balance, your balance, balance now,
+    balance carried forward,
 
     saldo actual, nuevo saldo, saldo total, saldo al corte, nouveau solde, solde actuel, neuer saldo,
     neuer kontostand, nieuw saldo, huidig saldo`,
 
-  grandTotal: `grand total, invoice total, total invoice, invoice amount, total amount, bill total, total bill,
-    bill amount, gross amount, gross total, total gross, total price, total cost, order total, total premium,
-    amount of this bill, this month's bill, total for this bill, invoice value, statement total,
+  grandTotal: `grand total, invoice total, total invoice, invoice amount, total amount, bill total,
+    total bill, bill amount, gross amount, gross total, total gross, total price, total cost, order total,
+    total premium, amount of this bill, this month's bill, total for this bill, invoice value,
+    statement total,
 
-    total factura, importe total, total importe, importe factura, importe de la factura, total de la factura,
-    monto total, total recibo, total general,
+    total factura, importe total, total importe, importe factura, importe de la factura,
+    total de la factura, monto total, total recibo, total general,
 
     total ttc, montant ttc, facture ttc, montant total, total facture, total de la facture, total tvac,
     montant de la facture, montant de votre facture,
 
-    gesamtbetrag, rechnungsbetrag, endbetrag, gesamtsumme, rechnungssumme, bruttobetrag, endsumme, bruttosumme,
-    summe brutto, gesamt brutto, gesamtbeitrag, rechnungstotal,
+    gesamtbetrag, rechnungsbetrag, endbetrag, gesamtsumme, rechnungssumme, bruttobetrag, endsumme,
+    bruttosumme, summe brutto, gesamt brutto, gesamtbeitrag, rechnungstotal,
 
     totaalbedrag, factuurbedrag, factuurtotaal, eindtotaal, totaal factuur, notabedrag`,
 
@@ -82,8 +86,8 @@ export const AMOUNT_LABELS = {
   owing: `due, to pay, payable, owing, owed, fallig, verschuldigd`,
   remainder: `balance, saldo, solde`,
   total: `total, totals, ttc, summe, gesamt, brutto, totaal`,
-  amount: `amount, pay, pague, payez, charges, premium, rent, payment of, bill for, bill of, invoice for, importe, monto, montant, betrag, beitrag, miete,
-    loyer, bedrag, huur, premie`,
+  amount: `amount, pay, pague, payez, charges, premium, rent, payment of, bill for, bill of, invoice for,
+    importe, monto, montant, betrag, beitrag, miete, loyer, bedrag, huur, premie`,
 
   minimum: `minimum, min payment, min due, min amount, minimo, minimal, mindestbetrag, mindestzahlung,
     mindestrate, minimumbedrag`,
@@ -91,23 +95,23 @@ export const AMOUNT_LABELS = {
   late: `after, if late, late amount, late payment amount, with penalty, with late, gross amount due, despues,
     con recargo, apres, nach dem, nach falligkeit, na vervaldatum`,
 
-  previous: `previous, prior, last, opening, forward, brought forward, past due, past due amount, total past due, overdue,
-    overdue amount, arrears, anterior,
-    vencido, ultima factura, precedent, precedente, ancien, derniere facture, vorheriger, alter saldo, vormonat,
-    letzte, letzten, vorig, vorige`,
+  previous: `previous, prior, last, opening, forward, brought forward, past due, past due amount,
+    total past due, overdue, overdue amount, arrears, anterior, vencido, ultima factura, precedent,
+    precedente, ancien, derniere facture, vorheriger, alter saldo, vormonat, letzte, letzten, vorig, vorige`,
 
-  subtotal: `subtotal, sub total, net total, total net, net amount, excl, excluding, ex vat, ex gst, before tax,
-    before vat, base imponible, sin iva, sous total, total ht, montant ht, hors taxes, htva, zwischensumme,
-    nettobetrag, netto, nettosumme, subtotaal, exclusief`,
+  subtotal: `subtotal, sub total, net total, total net, net amount, excl, excluding, ex vat, ex gst,
+    before tax, before vat, base imponible, sin iva, sous total, total ht, montant ht, hors taxes, htva,
+    zwischensumme, nettobetrag, netto, nettosumme, subtotaal, exclusief`,
 
   /** Names a part of the bill, unless a full label stands beside it. */
-  part: `tax, taxes, vat, gst, hst, pst, discount, savings, saved, shipping, usage, used, kwh, units, quantity,
-    qty, hours, items, pcs, weight, fee, fees, interest, credits, adjustments, payments, paid, received, deposit,
-    points, rewards, line, item, unit, rate, days, average, insurance, billed, purchases, cash,
+  part: `tax, taxes, vat, gst, hst, pst, discount, savings, saved, shipping, usage, used, kwh, units,
+    quantity, qty, hours, items, pcs, weight, fee, fees, interest, credits, adjustments, payments, paid,
+    received, deposit, points, rewards, line, item, unit, rate, days, average, insurance, billed, purchases,
+    cash,
 
-    iva, impuestos, descuento, consumo, pagado, tva, taxe, remise, acompte, regle, consommation,
-    mwst, ust, umsatzsteuer, mehrwertsteuer, steuer, rabatt, verbrauch, bezahlt, anzahlung, btw, korting,
-    betaald, verbruik`,
+    iva, impuestos, descuento, consumo, pagado, tva, taxe, remise, acompte, regle, consommation, mwst, ust,
+    umsatzsteuer, mehrwertsteuer, steuer, rabatt, verbrauch, bezahlt, anzahlung, btw, korting, betaald,
+    verbruik`,
 
   /** Never what is owed. */
   other: `amount paid, total paid, amount enclosed, payment enclosed, amount remitted, payment received,
@@ -130,8 +134,8 @@ export const AMOUNT_LABELS = {
     taxes incluses, inkl, inklusive, einschliesslich, inclusief, to avoid, para evitar`,
 
   /** Phrases that only look like one of the above. */
-  ignored: `due date, date due, payment due date, due to, payable to, pay to, ways to pay, how to pay, pay online,
-    to pay by, if paid by, paid by, received by, council tax, property tax, tax invoice, after discount,
-    after insurance, after payments, after credits, after adjustments, last day, total du mois, a payer avant,
-    a regler avant, te betalen voor, zu zahlen bis, fallig am`,
+  ignored: `due date, date due, payment due date, due to, payable to, pay to, ways to pay, how to pay,
+    pay online, to pay by, if paid by, paid by, received by, council tax, property tax, tax invoice,
+    after discount, after insurance, after payments, after credits, after adjustments, last day,
+    total du mois, a payer avant, a regler avant, te betalen voor, zu zahlen bis, fallig am`,
 };

@@ -1,20 +1,20 @@
 /** What a bill says about itself, anywhere on the page. */
 export const NOTICES = {
-  autopay: ` auto pay is scheduled, scheduled for autopay, 
-    enrolled in auto pay,  set up for autopay, autopay is on, autopay date, autopay amount,
-    autopay will, you are on autopay, automatic payment will, automatically charged, charged automatically,
-    automatically deducted, automatically debited, automatically withdrawn, automatically paid,
-    paid automatically, automatic bank draft, will be collected, will be taken, will be debited,
-    will be deducted, will be withdrawn, will be drafted, to be drafted, to be withdrawn, we will collect,
-    we'll collect, we'll take, we will debit, you pay by direct debit, you're paying by direct debit,
-    your direct debit, paid by bank draft,
+  autopay: `auto pay is scheduled, scheduled for autopay, enrolled in auto pay, set up for autopay,
+    autopay is on, autopay date, autopay amount, autopay will, you are on autopay, automatic payment will,
+    automatically charged, charged automatically, automatically deducted, automatically debited,
+    automatically withdrawn, automatically paid, paid automatically, automatic bank draft,
+    will be collected, will be taken, will be debited, will be deducted, will be withdrawn, will be drafted,
+    to be drafted, to be withdrawn, we will collect, we'll collect, we will take, we'll take, we will debit,
+    you pay by direct debit, you're paying by direct debit, your direct debit, paid by bank draft,
 
     domiciliacion bancaria, domiciliado, se cargara, sera cargado, fecha de cargo, sera preleve, preleve le,
-    montant preleve, abgebucht, buchen wir, wir buchen, eingezogen, afgeschreven, geincasseerd, schrijven we`,
+    montant preleve, abgebucht, buchen wir, wir buchen, eingezogen, afgeschreven, geincasseerd,
+    schrijven we, wij schrijven`,
 
-  nothingToPay: `no payment is due, no payment due, no payment is required, no payment required, nothing to pay,
-    no amount due, credit note, credit memo, factura rectificativa, nada que pagar, rien a payer,
-    facture d'avoir, creditnota, creditfactuur`,
+  nothingToPay: `no payment is due, no payment due, no payment is required, no payment required,
+    nothing to pay, no amount due, credit note, credit memo, factura rectificativa, nada que pagar,
+    rien a payer, facture d'avoir, creditnota, creditfactuur`,
 
   onReceipt: `upon receipt, on receipt, due immediately, payable immediately, immediate payment, due now,
     pay immediately, cash on delivery, al contado, a la recepcion, pago inmediato, a reception, des reception,
