@@ -1,9 +1,11 @@
 // Takes back what Expo's template and the libraries ask for, and no feature needs. It must be first in
 // app.json: mods run in reverse order, so the first plugin has the last word.
 const { mkdirSync, writeFileSync } = require('node:fs');
-const { join } = require('node:path');
+const { dirname, join } = require('node:path');
 
 const {
+  AndroidConfig,
+  withAndroidManifest,
   withDangerousMod,
   withEntitlementsPlist,
   withInfoPlist,
@@ -50,17 +52,44 @@ ${removals.join('\n')}
 </manifest>
 `;
 
-/** Gradle merges this over the main manifest and every library's, in release builds only. */
-const withReleaseManifest = (config) =>
+const DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
+const exclusions = DOMAINS.map((domain) => `    <exclude domain="${domain}" path="."/>`).join('\n');
+
+const EXTRACTION_RULES = `<data-extraction-rules>
+  <cloud-backup>
+${exclusions}
+  </cloud-backup>
+  <device-transfer>
+${exclusions}
+  </device-transfer>
+</data-extraction-rules>
+`;
+
+const withAndroidFile = (config, path, contents) =>
   withDangerousMod(config, [
     'android',
     (mod) => {
-      const folder = join(mod.modRequest.platformProjectRoot, 'app/src/release');
-      mkdirSync(folder, { recursive: true });
-      writeFileSync(join(folder, 'AndroidManifest.xml'), RELEASE_MANIFEST);
+      const file = join(mod.modRequest.platformProjectRoot, 'app/src', path);
+      mkdirSync(dirname(file), { recursive: true });
+      writeFileSync(file, contents);
       return mod;
     },
   ]);
+
+/** Gradle merges this over the main manifest and every library's, in release builds only. */
+const withReleaseManifest = (config) =>
+  withAndroidFile(config, 'release/AndroidManifest.xml', RELEASE_MANIFEST);
+
+/** From Android 12, `allowBackup` does not stop a direct transfer to another phone. */
+const withoutTransfer = (config) =>
+  withAndroidManifest(
+    withAndroidFile(config, 'main/res/xml/data_extraction_rules.xml', EXTRACTION_RULES),
+    (mod) => {
+      const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+      application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';
+      return mod;
+    },
+  );
 
 const withoutPush = (config) =>
   withEntitlementsPlist(config, (mod) => {
@@ -75,4 +104,5 @@ const withoutLiveActivities = (config) =>
     return mod;
   });
 
-module.exports = (config) => withPlugins(config, [withReleaseManifest, withoutPush, withoutLiveActivities]);
+module.exports = (config) =>
+  withPlugins(config, [withReleaseManifest, withoutTransfer, withoutPush, withoutLiveActivities]);

@@ -34,13 +34,15 @@ function permissions(path, removed) {
     .map((tag) => /android:name="([^"]+)"/.exec(tag)[1].replace('android.permission.', ''));
 }
 
+const links = {};
+
 function linked(platform) {
   const ask = (command) =>
     JSON.parse(run('expo/bin/autolinking', [command, '--platform', platform, '--json']));
-  return [
+  return (links[platform] ??= [
     ...ask('resolve').modules.map((it) => it.packageName),
     ...Object.keys(ask('react-native-config').dependencies),
-  ];
+  ]);
 }
 
 beforeAll(() => {
@@ -52,6 +54,23 @@ beforeAll(() => {
   run('expo/bin/cli', ['prebuild', '--no-install'], root);
 });
 afterAll(() => rmSync(root, { recursive: true, force: true }));
+
+test.each([
+  ['android', ['@dr.pogodin/react-native-fs']],
+  ['ios', ['react-native-android-widget']],
+])(
+  '%s links every library that has native code for it, though all are development dependencies',
+  (platform, others) => {
+    const { devDependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+    const native = Object.keys(devDependencies).filter(
+      (name) =>
+        existsSync(`node_modules/${name}/${platform}`) && !others.includes(name) && !/^jest-/.test(name),
+    );
+    expect(native).toContain('expo-sqlite');
+    const found = linked(platform);
+    expect(native.filter((name) => !found.includes(name))).toEqual([]);
+  },
+);
 
 describe('Android', () => {
   const MAIN = 'android/app/src/main/AndroidManifest.xml';
@@ -80,6 +99,14 @@ describe('Android', () => {
     expect(read(MAIN)).toContain('android:allowBackup="false"');
     expect(read(MAIN)).toContain('"expo.modules.updates.ENABLED" android:value="false"');
     expect(read('android/app/build.gradle') + read('android/build.gradle')).not.toContain('google-services');
+  });
+
+  test.each(['cloud-backup', 'device-transfer'])('from Android 12, %s takes no file', (way) => {
+    expect(read(MAIN)).toContain('android:dataExtractionRules="@xml/data_extraction_rules"');
+    const rules = read('android/app/src/main/res/xml/data_extraction_rules.xml').split(way)[1];
+    for (const domain of ['root', 'file', 'database', 'sharedpref', 'external']) {
+      expect(rules).toContain(`<exclude domain="${domain}" path="."/>`);
+    }
   });
 
   test('the widget updates itself, and the icons and splash screen are there', () => {
