@@ -112,6 +112,8 @@ test('acceptance 10: erasing leaves no reminder, widget data or file', async () 
   clockTo(at(7, 10));
   new Directory(Paths.cache, 'DocumentPicker').create();
   new File(Paths.cache, 'DocumentPicker', 'statement.csv').create();
+  const inbox = new Directory('file:///mock/tmp/app.safespending.planner-Inbox');
+  inbox.create({ intermediates: true, idempotent: true });
   await tap('Settings', 'tab');
   await tap('Erase all data');
   await tap('Erase everything');
@@ -120,6 +122,7 @@ test('acceptance 10: erasing leaves no reminder, widget data or file', async () 
   expect(phone.pending()).toEqual([]);
   expect(phone.presented.size).toBe(0);
   expect(Paths.cache.list()).toEqual([]);
+  expect(inbox.exists).toBe(Platform.OS !== 'ios');
   expect(new File(Paths.document, 'notes', 'reminders.json').exists).toBe(false);
   expect(widgetWords()).toContain('to set up');
   expect(widgetWords()).not.toContain('payday');

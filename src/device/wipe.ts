@@ -1,11 +1,12 @@
-import { Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { notesFolder } from './notes';
 import { clearReminders } from './notifications/schedule';
 import { clearWidgets } from './widgets/widgets';
 
 /** iOS keeps folders of its own in the cache, such as Snapshots, which an app may not remove. */
-function emptyCache() {
+async function emptyCache() {
   for (const item of Paths.cache.list()) {
     try {
       item.delete();
@@ -15,9 +16,17 @@ function emptyCache() {
   }
 }
 
+/** iOS's file picker puts its copy in the app's temporary folder, where a crash can leave it. */
+async function emptyInbox() {
+  if (Platform.OS !== 'ios') return;
+  const temporary = new Directory(Paths.document, '..', 'tmp');
+  if (!temporary.exists) return;
+  for (const item of temporary.list()) if (item.name.endsWith('-Inbox')) item.delete();
+}
+
 /** Removes all that the app keeps outside its database. One part's failure does not stop the others. */
 export async function wipeDevice(): Promise<void> {
-  const results = await Promise.allSettled([clearReminders(), clearWidgets(), (async () => emptyCache())()]);
+  const results = await Promise.allSettled([clearReminders(), clearWidgets(), emptyCache(), emptyInbox()]);
   if (notesFolder().exists) for (const item of notesFolder().list()) item.delete();
   for (const result of results) if (result.status === 'rejected') throw result.reason;
 }
