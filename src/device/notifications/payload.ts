@@ -8,13 +8,18 @@ export const MARK_PAID = 'markPaid';
 /** What a notification carries besides its words. */
 const payloadSchema = z.object({
   at: z.number(),
+  showsAmounts: z.boolean(),
   items: z.array(z.object({ seriesId: z.string(), place: z.int() })),
 });
 
 export type Payload = z.infer<typeof payloadSchema>;
 
-export const toPayload = ({ at, items }: Reminder): Payload => ({ at: at.getTime(), items });
+export const toPayload = ({ at, items }: Reminder, showsAmounts: boolean): Payload => ({
+  at: at.getTime(),
+  showsAmounts,
+  items,
+});
 
 export function payloadOf({ content }: NotificationRequest): Payload {
-  return payloadSchema.safeParse(content.data).data ?? { at: 0, items: [] };
+  return payloadSchema.safeParse(content.data).data ?? { at: 0, showsAmounts: false, items: [] };
 }

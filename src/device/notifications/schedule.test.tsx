@@ -24,6 +24,7 @@ function open({ household }, now = new Date()) {
   const format = makeFormat('en-US', 'USD', localDay(now));
   return syncReminders({
     reminders: (time, said) => pendingReminders(household, time, format, said),
+    showsAmounts: household.settings.showAmounts,
     isOpen: (item) => findOpen(household, item) !== undefined,
   });
 }
@@ -67,6 +68,19 @@ test('paying takes a pending reminder away, and a shown one too', async () => {
   await open(home);
   expect(phone.presented.size).toBe(0);
   expect(times()[0]).toEqual(at(21));
+});
+
+test('hiding amounts takes down a shown reminder that has one, and does not repeat it', async () => {
+  const home = await withPhoneBill();
+  await home.run(changeSettings({ showAmounts: true }));
+  await open(home);
+  await open(home, at(7, 10));
+  expect(phone.shown).toMatchObject([{ body: 'Phone ($40) on Jan 9.' }]);
+  expect(phone.presented.size).toBe(1);
+  await home.run(changeSettings({ showAmounts: false }));
+  await open(home);
+  expect(phone.presented.size).toBe(0);
+  expect(times()).toEqual([]);
 });
 
 test('six weekly bills fit the phone, which keeps the notice to open the app', async () => {
@@ -116,6 +130,7 @@ test('a time that passes during scheduling costs no other reminder', async () =>
       jest.setSystemTime(at(7));
       return pendingReminders(household, now, makeFormat('en-US', 'USD', localDay(now)));
     },
+    showsAmounts: false,
     isOpen: () => true,
   });
   expect(times()[0]).toEqual(at(16));

@@ -26,6 +26,7 @@ import { note } from '../notes';
 export interface Wanted {
   reminders(now: Date, said: ReadonlySet<string>): Reminder[];
   isOpen(item: OccurrenceRef): boolean;
+  showsAmounts: boolean;
 }
 
 /** Each reminder that was handed to the phone. Neither phone lists those that were shown and swiped away. */
@@ -87,14 +88,14 @@ async function match(wanted: Wanted) {
   const allowed = (await readPermission()) === 'granted';
   const listed = await getAllScheduledNotificationsAsync();
   const now = Date.now();
-  const isSettled = (request: NotificationRequest) => {
-    const { items } = payloadOf(request);
-    return items.length > 0 && !items.some(wanted.isOpen);
+  const isUnwanted = (request: NotificationRequest) => {
+    const { items, showsAmounts } = payloadOf(request);
+    return (showsAmounts && !wanted.showsAmounts) || (items.length > 0 && !items.some(wanted.isOpen));
   };
 
   // One that is still listed after its time has not been shown. It is either on its way, or lost.
   const late = listed.filter((request) => payloadOf(request).at <= now);
-  const onItsWay = late.filter((it) => allowed && now - payloadOf(it).at < MOST_DELAY_MS && !isSettled(it));
+  const onItsWay = late.filter((it) => allowed && now - payloadOf(it).at < MOST_DELAY_MS && !isUnwanted(it));
   const lost = new Set(late.filter((it) => !onItsWay.includes(it)).map((it) => it.identifier));
   const entries = log.read().filter(({ id, at }) => at <= now && now - at < REMEMBERED_MS && !lost.has(id));
 
@@ -114,7 +115,7 @@ async function match(wanted: Wanted) {
     const isAhead = () => at.getTime() > Date.now();
     let isSet = false;
     try {
-      await schedule(reminder);
+      await schedule(reminder, wanted.showsAmounts);
       isSet = isAhead();
     } catch (error) {
       if (isAhead()) failures.push(error);
@@ -125,12 +126,12 @@ async function match(wanted: Wanted) {
   log.write(entries);
 
   for (const { request } of await getPresentedNotificationsAsync()) {
-    if (isSettled(request)) await dismissNotificationAsync(request.identifier);
+    if (isUnwanted(request)) await dismissNotificationAsync(request.identifier);
   }
   if (failures.length > 0) throw failures[0];
 }
 
-function schedule(reminder: Reminder) {
+function schedule(reminder: Reminder, showsAmounts: boolean) {
   const { id, kind, at, title, body } = reminder;
   return scheduleNotificationAsync({
     identifier: id,
@@ -138,7 +139,7 @@ function schedule(reminder: Reminder) {
       title,
       body,
       sound: true,
-      data: toPayload(reminder),
+      data: toPayload(reminder, showsAmounts),
       ...(kind === 'bills' && { categoryIdentifier: 'bills' }),
     },
     trigger: { type: SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },

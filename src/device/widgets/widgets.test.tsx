@@ -32,7 +32,7 @@ async function writeOn6January({ showAmounts = true, ...overrides } = {}) {
   jest.useFakeTimers({ now: new Date(2027, 0, 6, 12) });
   const home = await live({ incomes: [PAY], ...overrides });
   await home.run(changeSettings({ showAmounts }));
-  await showInWidgets(widgetTimeline(home.household, makeFormat('en-US', 'USD', home.today)));
+  await showInWidgets([...widgetTimeline(home.household, makeFormat('en-US', 'USD', home.today))]);
 }
 afterEach(() => jest.useRealTimers());
 

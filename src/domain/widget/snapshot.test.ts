@@ -10,7 +10,7 @@ const PAY = { name: 'Pay', amount: 100000, first: '2027-01-15', repeat: { every:
 async function written(overrides = {}, showAmounts = true) {
   const home = await live({ incomes: [PAY], ...overrides });
   await home.run(changeSettings({ showAmounts }));
-  const timeline = widgetTimeline(home.household, makeFormat('en-US', 'USD', home.today));
+  const timeline = [...widgetTimeline(home.household, makeFormat('en-US', 'USD', home.today))];
   return { home, timeline, on: (date) => snapshotOn(timeline, day(`2027-${date}`)) };
 }
 

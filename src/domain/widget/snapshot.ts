@@ -91,26 +91,29 @@ function figure(household: Household, day: Day, safeCents: Cents, format: Format
 
 /**
  * A snapshot for today and for each day after it, should the app stay closed. The figure follows the plan
- * down but never up, and the last entry holds no count or figure, as it stays up for good.
+ * down but never up, and the last entry holds no count or figure, as it stays up for good. Each day can take
+ * a plan of its own, so it is worked out only when it is asked for.
  */
-export function widgetTimeline(household: Household, format: Format): TimelineEntry[] {
+export function* widgetTimeline(household: Household, format: Format): Generator<TimelineEntry, void> {
   const { today } = format;
   const { mainIncomeId, holidays, showAmounts } = household.settings;
   const main = household.series.find(({ id }) => id === mainIncomeId);
   const payday = main && nextOpen(main, holidays)?.date;
 
-  const entries: TimelineEntry[] = [];
   let lowestCents = Infinity;
   for (let day = today; day < today + TIMELINE_DAYS; day++) {
     const snapshot =
       payday === undefined ? billCountdown(household, day) : paydayCountdown(payday, day, format);
-    if (payday !== undefined && payday < day) return [...entries, { day, snapshot }];
+    if (payday !== undefined && payday < day) {
+      yield { day, snapshot };
+      return;
+    }
     if (showAmounts) {
       lowestCents = Math.min(lowestCents, makePlan(household, day).lowerCents);
-      entries.push({ day, snapshot: { ...snapshot, ...figure(household, day, lowestCents, format) } });
-    } else entries.push({ day, snapshot });
+      yield { day, snapshot: { ...snapshot, ...figure(household, day, lowestCents, format) } };
+    } else yield { day, snapshot };
   }
-  return [...entries, { day: today + TIMELINE_DAYS, snapshot: RAN_OUT }];
+  yield { day: today + TIMELINE_DAYS, snapshot: RAN_OUT };
 }
 
 /** The entry in force on a day. A clock that was set back gets the first. */

@@ -10,6 +10,7 @@ import { findOpen } from '@/domain/series/occurrences';
 import { widgetTimeline } from '@/domain/widget/snapshot';
 import { useSession } from '@/store/session';
 
+import { gatherBetweenFrames } from './between-frames';
 import { ask, refreshPermission, track, useAnswers } from './phone-status';
 
 /** Goes up each time that the app comes back to the front. */
@@ -52,6 +53,7 @@ export function PhoneSync() {
       household
         ? syncReminders({
             reminders: (now, said) => pendingReminders(household, now, format, said),
+            showsAmounts: household.settings.showAmounts,
             isOpen: (item) => household.settings.notificationsOn && findOpen(household, item) !== undefined,
           })
         : clearReminders(),
@@ -60,13 +62,13 @@ export function PhoneSync() {
 
   useEffect(() => {
     if (household === undefined) return;
-    // The timeline takes a plan per day, so the screen is drawn first.
-    const timer = setTimeout(() =>
-      track('widgetsFailed', async () =>
-        household ? showInWidgets(widgetTimeline(household, format)) : clearWidgets(),
-      ),
-    );
-    return () => clearTimeout(timer);
+    const job = new AbortController();
+    track('widgetsFailed', async () => {
+      if (!household) return clearWidgets();
+      const timeline = await gatherBetweenFrames(widgetTimeline(household, format), job.signal);
+      if (!job.signal.aborted) await showInWidgets(timeline);
+    });
+    return () => job.abort();
   }, [household, format, returns]);
 
   return null;

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/sheet/sheet';
 import { useSheets } from '@/components/sheet/sheet-host';
 import { Column, Line } from '@/components/stack';
 import { Heading, Text } from '@/components/text';
-import { snapshotOn, widgetTimeline } from '@/domain/widget/snapshot';
+import { NOT_SET_UP, widgetTimeline } from '@/domain/widget/snapshot';
 import { useHousehold } from '@/store/hooks';
 
 import { WidgetPreview } from './widget-preview';
@@ -38,7 +38,7 @@ function WidgetSheet() {
   const household = useHousehold();
   const format = useFormat();
   const snapshot = useMemo(
-    () => snapshotOn(widgetTimeline(household, format), format.today),
+    () => widgetTimeline(household, format).next().value?.snapshot ?? NOT_SET_UP,
     [household, format],
   );
   const places = Platform.select<Record<string, string[]>>({ ios: IOS_STEPS, android: ANDROID_STEPS }) ?? {};
