@@ -15,7 +15,9 @@ export function saveUps({ series, settings }: Household, afterWindow: Day): Save
     if (bill.saveUpSince === null) continue;
     const occurrence = nextOpen(bill, settings.holidays);
     if (!occurrence || occurrence.date < afterWindow) continue;
-    const start = Math.max(bill.saveUpSince, previousDate(occurrence, settings.holidays) ?? -Infinity);
+    const previous = previousDate(occurrence, settings.holidays) ?? Infinity;
+    // A new due date can come before one that was settled ahead of time, which then starts nothing.
+    const start = previous < occurrence.date ? Math.max(bill.saveUpSince, previous) : bill.saveUpSince;
     const passed = afterWindow - start;
     const heldCents = passed > 0 ? Math.ceil((occurrence.dueCents * passed) / (occurrence.date - start)) : 0;
     found.push({ occurrence, heldCents });

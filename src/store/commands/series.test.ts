@@ -1,5 +1,6 @@
 import { changeOccurrence, settle } from './occurrence';
-import { editSeries, stopSeries } from './series';
+import { revert } from './revert';
+import { deleteSeries, editSeries, stopSeries } from './series';
 import { undoEntry } from './undo';
 import { day, live, MONTHLY, WEEKLY } from '../../../tests/support/household';
 
@@ -103,4 +104,28 @@ test('a new date for the last, overdue payment adds no other', async () => {
   const home = await withBill({ first: '2027-01-01', repeat: { ...MONTHLY, count: 1 } });
   await home.edit({ schedule: { nextDate: day('2027-01-10'), replaces: 0 } });
   expect(home.owed('Bill', 9)).toEqual(['2027-01-10 100']);
+});
+
+test('saving up goes on when the new date comes before one that was settled ahead of time', async () => {
+  const home = await withBill({ first: '2027-03-01', amount: 10000, saveUp: true });
+  await home.run(settle(home.ref('Bill'), { inBalance: true }));
+  await home.edit({ schedule: { nextDate: day('2027-01-26') } });
+  expect(home.plan().sum.lessSavedCents).toBe(5000);
+});
+
+test('deleting the main income and undoing it brings payday back', async () => {
+  const home = await live();
+  const before = home.household;
+  const { draft } = await home.store.run(deleteSeries(home.series('Pay').id));
+  expect(home.plan().nextPayday).toBeNull();
+  await home.run(revert(draft));
+  expect(home.household).toEqual(before);
+});
+
+test('a main income that has ended sets payday again when its last pay is undone', async () => {
+  const home = await live({ incomes: [{ name: 'Pay', amount: 100, first: '2027-01-08' }] });
+  const { seq } = await home.run(settle(home.ref('Pay')));
+  expect(home.plan()).toMatchObject({ nextPayday: null, afterWindow: day('2027-01-20') });
+  await home.run(undoEntry(seq));
+  expect(home.plan().nextPayday).toBe(day('2027-01-08'));
 });
