@@ -77,7 +77,7 @@ export function useForm<Values extends object, Parsed>({
       return {
         value: values[name],
         error: tried || left ? errors[name] : undefined,
-        onChange: (value: Values[Name]) => void formik.setValues((all) => ({ ...all, [name]: value })),
+        onChange: (value: Values[Name]) => void formik.setFieldValue(name, value),
         onBlur: () => void formik.setFieldTouched(name),
       };
     },
