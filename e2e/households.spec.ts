@@ -26,9 +26,10 @@ async function addWeeklyIncome(app, name, amount, date) {
   await app.tab('Home');
 }
 
-async function enter(app, button, amount) {
+async function enter(app, button, amount, answer?) {
   await app.tap(button);
   await app.field('Amount').fill(amount);
+  if (answer) await app.choose(answer);
   await app.tap('Save');
 }
 
@@ -168,7 +169,7 @@ test('no fixed payday', async ({ app }) => {
   await app.tap('Show my figure');
   await app.addBill('Rent', '400', '2027-01-25');
   await shows(app, '$550.00', 'Only $150 is free: Rent on Jan 25 needs the rest.', '$5.35 a day');
-  await enter(app, 'Got paid', '250');
+  await enter(app, 'Got paid', '250', 'No, add it now');
   await shows(app, '$800.00');
 
   await app.reopenOn('2027-01-20');

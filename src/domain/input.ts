@@ -13,7 +13,13 @@ const YEARS_AHEAD = 30;
 /** A balance may be negative, a buffer may be zero or left empty, and anything else is above zero. */
 export type AmountKind = 'positive' | 'zeroOrMore' | 'signed';
 
-export function readAmount(text: string, style: MoneyStyle, kind: AmountKind = 'positive'): Reading<Cents> {
+/** `stored` is what the field started with. It may have decimals from before a change of currency. */
+export function readAmount(
+  text: string,
+  style: MoneyStyle,
+  kind: AmountKind = 'positive',
+  stored?: Cents,
+): Reading<Cents> {
   const reading = parseAmount(text, style.decimalMark);
   const example = editableAmount(style.hasCents ? 1250 : 125000, style);
   if ('problem' in reading) {
@@ -29,7 +35,8 @@ export function readAmount(text: string, style: MoneyStyle, kind: AmountKind = '
     return { error };
   }
   const { cents } = reading;
-  if (!style.hasCents && cents % 100 !== 0) return { error: 'This currency has no decimals.' };
+  if (!style.hasCents && cents % 100 !== 0 && cents !== stored)
+    return { error: 'This currency has no decimals.' };
   if (kind === 'positive' && cents <= 0) return { error: 'Enter an amount above zero.' };
   if (kind === 'zeroOrMore' && cents < 0) return { error: 'Enter zero or more.' };
   return { value: cents };

@@ -7,7 +7,7 @@ import { useFormat } from '@/components/format';
 import { useSheets } from '@/components/sheet/sheet-host';
 import { relativeDay } from '@/domain/calendar/day-format';
 import { readAmount } from '@/domain/input';
-import { checkInItems } from '@/domain/plan/check-in';
+import { checkInItems, plannedPayDue } from '@/domain/plan/check-in';
 import { type Occurrence, occurrenceKey, refOf } from '@/domain/series/occurrences';
 import { checkIn } from '@/store/commands/balance';
 import { preview } from '@/store/draft';
@@ -23,7 +23,7 @@ import { HistoryFailure } from '../shared/history-failure';
 import { useActions } from '../shared/use-actions';
 
 /** What a typed balance may include, and what it may not show yet. */
-function useLists() {
+function useLists(including: Occurrence | undefined) {
   const household = useHousehold();
   const format = useFormat();
   const { today } = format;
@@ -32,7 +32,7 @@ function useLists() {
   );
 
   const lists = useMemo(() => {
-    const items = checkInItems(household, today).map(({ occurrence, tickedAtFirst }) => {
+    const items = checkInItems(household, today, including).map(({ occurrence, tickedAtFirst }) => {
       const { series, date, dueCents } = occurrence;
       return {
         key: occurrenceKey(occurrence),
@@ -44,6 +44,14 @@ function useLists() {
         occurrence,
       };
     });
+    const planned = plannedPayDue(household, today).map(({ id, label, date, amountCents }) => ({
+      key: id,
+      title: label,
+      detail: `Planned for ${format.day(date)}`,
+      cents: amountCents,
+      isIncome: true,
+      tickedAtFirst: false,
+    }));
     const payments = (data ?? []).map((entry) => ({
       key: String(entry.seq),
       title: entryName(entry),
@@ -59,9 +67,10 @@ function useLists() {
         .sort((a, b) => b.occurrence.date - a.occurrence.date),
       early: items.filter((it) => it.occurrence.date > today),
       items,
+      planned,
       payments,
     };
-  }, [household, format, today, data]);
+  }, [household, format, today, data, including]);
   return { ...lists, error };
 }
 
@@ -73,15 +82,16 @@ export function CheckInSheet({ including }: { including?: Occurrence }) {
   const { store, today } = useSession();
   const { close } = useSheets();
   const { record } = useActions();
-  const { items, due, early, payments, error } = useLists();
+  const { items, due, early, planned, payments, error } = useLists(including);
   const [ticks, setTicks] = useState<Ticks>(including ? { [occurrenceKey(including)]: true } : {});
 
   const ticked = useMemo(
     () => ({
       included: items.filter((it) => isTicked(ticks, it)).map((it) => refOf(it.occurrence)),
+      planned: planned.filter((it) => isTicked(ticks, it)).map((it) => it.key),
       pending: payments.filter((it) => isTicked(ticks, it)).map((it) => it.entry),
     }),
-    [items, payments, ticks],
+    [items, planned, payments, ticks],
   );
   const form = useForm({
     initial: { amount: '' },
@@ -95,7 +105,7 @@ export function CheckInSheet({ including }: { including?: Occurrence }) {
     () => preview(household, store.clock(), checkIn({ amountCents: 0, included })),
     [household, store, included],
   );
-  const typed = form.parsed === null ? null : checkIn({ amountCents: form.parsed, pending: ticked.pending });
+  const typed = form.parsed === null ? null : checkIn({ ...ticked, amountCents: form.parsed, included: [] });
   const after = typed && planOf(preview(settled, store.clock(), typed), today);
 
   return (
@@ -112,7 +122,8 @@ export function CheckInSheet({ including }: { including?: Occurrence }) {
         onSubmitEditing={form.submit}
       />
       <TickList withTickAll title="Already in this balance?" items={due} ticks={ticks} onChange={setTicks} />
-      <TickList title="Came early, and already in it?" items={early} ticks={ticks} onChange={setTicks} />
+      <TickList title="Early, and already in it?" items={early} ticks={ticks} onChange={setTicks} />
+      <TickList title="Planned pay, and already in it?" items={planned} ticks={ticks} onChange={setTicks} />
       <HistoryFailure error={error} />
       <TickList title="Hasn't left my bank yet" items={payments} ticks={ticks} onChange={setTicks} />
     </FormSheet>

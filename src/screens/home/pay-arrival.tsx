@@ -6,9 +6,10 @@ import { Line } from '@/components/stack';
 import { Heading, PhraseText } from '@/components/text';
 import { relativeDay } from '@/domain/calendar/day-format';
 import { phrase } from '@/domain/phrase';
+import { mayBeInBalance } from '@/domain/plan/check-in';
 import { refOf } from '@/domain/series/occurrences';
 import { settle } from '@/store/commands/occurrence';
-import { usePlan, usePreview } from '@/store/hooks';
+import { useHousehold, usePlan, usePreview } from '@/store/hooks';
 
 import { CheckInSheet } from '../check-in/check-in-sheet';
 import { OccurrenceSheet } from '../occurrence/occurrence-sheet';
@@ -16,10 +17,14 @@ import { useSettle } from '../shared/use-settle';
 
 export function PayArrival() {
   const [pay, ...more] = usePlan().unconfirmedPay;
+  const household = useHousehold();
   const format = useFormat();
   const sheets = useSheets();
   const markReceived = useSettle();
   const once = usePreview(pay ? settle(refOf(pay)) : null);
+  const included = usePreview(
+    pay && mayBeInBalance(household, pay) ? settle(refOf(pay), { inBalance: true }) : null,
+  );
   if (!pay || !once) return null;
 
   const due = `${pay.series.name} (${format.short(pay.dueCents)}) ${pay.date < format.today ? 'was' : 'is'} due ${relativeDay(pay.date, format.today)}`;
@@ -31,6 +36,12 @@ export function PayArrival() {
         color="muted"
         phrase={phrase`${[due + others]}. Once it is in, safe to spend is ${format.money(once.figureCents)}.`}
       />
+      {included && (
+        <PhraseText
+          color="muted"
+          phrase={phrase`If your balance has it already, that is ${format.money(included.figureCents)}.`}
+        />
+      )}
       <Line gap="s" wrap>
         <Button grow compact label="Yes, it arrived" onPress={() => markReceived(pay)} />
         <Button

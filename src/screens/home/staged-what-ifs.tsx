@@ -7,6 +7,7 @@ import { useFormat } from '@/components/format';
 import { useSheets } from '@/components/sheet/sheet-host';
 import { Line } from '@/components/stack';
 import { Heading, Text } from '@/components/text';
+import { mayBeInBalance } from '@/domain/plan/check-in';
 import type { WhatIf } from '@/domain/records';
 import { describeRepeat } from '@/domain/series/describe';
 import { adopt, realize, unstage } from '@/store/commands/what-if';
@@ -17,7 +18,7 @@ import { isSecondTap } from '../shared/tap-guard';
 import { useActions } from '../shared/use-actions';
 
 function StaleWhatIf({ whatIf, onRemove }: { whatIf: WhatIf; onRemove: () => void }) {
-  const { typed } = useHousehold().account;
+  const household = useHousehold();
   const format = useFormat();
   const sheets = useSheets();
   const { save, report } = useActions();
@@ -28,7 +29,7 @@ function StaleWhatIf({ whatIf, onRemove }: { whatIf: WhatIf; onRemove: () => voi
     if (isSecondTap()) return;
     const mark = (inBalance: boolean) =>
       report(save(realize(whatIf.id, inBalance), `${whatIf.label} recorded.`));
-    if (typed.day < whatIf.date) return mark(false);
+    if (!mayBeInBalance(household, whatIf)) return mark(false);
     sheets.show(<InBalanceQuestion what={named} isOutflow={isPurchase} onAnswer={mark} />);
   }
 

@@ -7,20 +7,25 @@ import { useForm } from '@/components/form/use-form';
 import { useFormat } from '@/components/format';
 import { Row } from '@/components/row';
 import { useSheets } from '@/components/sheet/sheet-host';
+import { CheckRow } from '@/components/toggles';
 import { relativeDay } from '@/domain/calendar/day-format';
-import { readAmount, readName } from '@/domain/input';
-import { EARLY_PAY_DAYS } from '@/domain/plan/check-in';
+import { readAmount, readAnswer, readName } from '@/domain/input';
+import { editableAmount } from '@/domain/money/money-format';
+import { EARLY_PAY_DAYS, mayBeInBalance, plannedPayDue } from '@/domain/plan/check-in';
+import type { WhatIf } from '@/domain/records';
 import { occurrenceKey, openOfKind } from '@/domain/series/occurrences';
 import { gotPaid, spend } from '@/store/commands/balance';
+import { realize } from '@/store/commands/what-if';
 import { useHousehold, usePlan, usePreview } from '@/store/hooks';
 
 import { SettleSheet } from '../occurrence/settle-sheet';
 import { FormSheet } from '../shared/form-sheet';
+import { InBalanceField } from '../shared/in-balance-question';
 import { useActions } from '../shared/use-actions';
 
 const WAYS = {
-  out: { title: 'I spent', label: 'What for (optional)', verb: 'spent', command: spend },
-  in: { title: 'Got paid', label: 'From (optional)', verb: 'added', command: gotPaid },
+  out: { title: 'I spent', label: 'What for (optional)', verb: 'spent' },
+  in: { title: 'Got paid', label: 'From (optional)', verb: 'added' },
 };
 const MOST_OFFERED = 3;
 
@@ -30,23 +35,47 @@ export function MoneyMovedSheet({ way }: { way: keyof typeof WAYS }) {
   const plan = usePlan();
   const format = useFormat();
   const { show, close } = useSheets();
-  const { record } = useActions();
-  const { title, label, verb, command } = WAYS[way];
+  const { record, save } = useActions();
+  const { title, label, verb } = WAYS[way];
 
-  const typedToday = household.account.typed.day === format.today;
+  // Spending that counts twice only lowers the figure, so "I spent" never has to ask.
+  const mustAsk = (planned: WhatIf | null) =>
+    way === 'in' &&
+    (planned ? mayBeInBalance(household, planned) : household.account.typed.day >= format.today);
 
   const form = useForm({
-    initial: { amount: '', name: '' },
-    parse: ({ amount, name }, need) =>
-      [need('amount', readAmount(amount, format.style)), need('name', readName(name, ''))] as const,
-    onSubmit: ([cents, name]) => record(command(cents, name), `${format.short(cents)} ${verb}.`).then(close),
+    initial: { amount: '', name: '', planned: null as WhatIf | null, inBalance: null as boolean | null },
+    parse({ planned, ...values }, need) {
+      const cents = need('amount', readAmount(values.amount, format.style, 'positive', planned?.amountCents));
+      const inBalance = mustAsk(planned) && need('inBalance', readAnswer(values.inBalance));
+      // Only `save` can undo the what-if's removal.
+      if (planned) return { cents, inBalance, run: save, command: realize(planned.id, inBalance, cents) };
+      const name = need('name', readName(values.name, ''));
+      return {
+        cents,
+        inBalance,
+        run: record,
+        command: way === 'in' ? gotPaid(cents, name, inBalance) : spend(cents, name),
+      };
+    },
+    onSubmit: ({ cents, inBalance, run, command }) =>
+      run(command, `${format.short(cents)} ${inBalance ? 'recorded' : verb}.`).then(close),
   });
-  const after = usePreview(form.parsed && command(...form.parsed));
+  const after = usePreview(form.parsed?.command ?? null);
+  const { amount, planned } = form.values;
+
+  function choosePlanned(pay: WhatIf | null) {
+    form.field('planned').onChange(pay);
+    if (pay && amount === '') form.field('amount').onChange(editableAmount(pay.amountCents, format.style));
+  }
+
   // Scheduled pay that is entered here would be counted again when it is marked received.
   const expected =
     way === 'in'
       ? openOfKind(household, 'income', { through: format.today + EARLY_PAY_DAYS, limit: MOST_OFFERED })
       : [];
+  const plannedPay = way === 'in' ? plannedPayDue(household, format.today) : [];
+  const offered = expected.length + plannedPay.length;
 
   return (
     <FormSheet
@@ -59,7 +88,7 @@ export function MoneyMovedSheet({ way }: { way: keyof typeof WAYS }) {
         </>
       }
     >
-      {expected.length > 0 && (
+      {offered > 0 && (
         <Section title="Is it pay that you expected?">
           <Rows>
             {expected.map((pay) => (
@@ -69,22 +98,30 @@ export function MoneyMovedSheet({ way }: { way: keyof typeof WAYS }) {
                 title={pay.series.name}
                 detail={`Due ${relativeDay(pay.date, format.today)}`}
                 value={<Amount cents={pay.dueCents} />}
-                onPress={() => show(<SettleSheet occurrence={pay} />)}
+                onPress={() => show(<SettleSheet occurrence={pay} typed={amount} />)}
+              />
+            ))}
+            {plannedPay.map((pay) => (
+              <CheckRow
+                key={pay.id}
+                title={pay.label}
+                detail={`Planned for ${format.day(pay.date)}`}
+                aside={<Amount cents={pay.amountCents} />}
+                value={planned?.id === pay.id}
+                onChange={(ticked) => choosePlanned(ticked ? pay : null)}
               />
             ))}
           </Rows>
         </Section>
       )}
       <AmountField
-        autoFocus={expected.length === 0}
-        label={expected.length > 0 ? 'Or other money' : 'Amount'}
-        hint={
-          way === 'in' && typedToday ? 'Only money that was not in the balance you typed today.' : undefined
-        }
+        autoFocus={offered === 0}
+        label={expected.length > 0 && !planned ? 'Or other money' : 'Amount'}
         {...form.field('amount')}
         onSubmitEditing={form.submit}
       />
-      <TextField label={label} {...form.field('name')} onSubmitEditing={form.submit} />
+      {mustAsk(planned) && <InBalanceField isOutflow={false} {...form.field('inBalance')} />}
+      {!planned && <TextField label={label} {...form.field('name')} onSubmitEditing={form.submit} />}
     </FormSheet>
   );
 }

@@ -24,13 +24,17 @@ export function ChangeSheet({ occurrence, what }: { occurrence: Occurrence; what
   const { series, date, totalCents, dueCents } = occurrence;
 
   const form = useForm({
-    initial: { date: toIso(Math.max(date, format.today)), amount: editableAmount(totalCents, format.style) },
+    // A past date has no default: today would make late pay the next payday, and hide the bills after it.
+    initial: {
+      date: date < format.today ? '' : toIso(date),
+      amount: editableAmount(totalCents, format.style),
+    },
     parse: (values, need) =>
       changeOccurrence(
         refOf(occurrence),
         what === 'date'
           ? { date: need('date', readDay(values.date, format.today, 'notPast')) }
-          : { totalCents: need('amount', readAmount(values.amount, format.style)) },
+          : { totalCents: need('amount', readAmount(values.amount, format.style, 'positive', totalCents)) },
       ),
     onSubmit: (command) =>
       save(command, `${series.name} ${what === 'date' ? 'moved' : 'changed'}.`).then(close),

@@ -47,7 +47,7 @@ export function OccurrenceSheet({ occurrence, inEditor }: { occurrence: Occurren
     close();
     report(record(...args));
   };
-  const mayHaveMoved = mayBeInBalanceOn(format.today, occurrence);
+  const mayHaveMoved = series.kind === 'bill' || mayBeInBalanceOn(format.today, occurrence);
   // A balance typed before it was due cannot hold it, so a new one has to be typed.
   const inBalance = () =>
     mayBeInBalance(household, occurrence)

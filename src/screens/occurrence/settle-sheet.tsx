@@ -4,7 +4,6 @@ import { ChoiceField } from '@/components/form/choice-field';
 import { useForm } from '@/components/form/use-form';
 import { useFormat } from '@/components/format';
 import { useSheets } from '@/components/sheet/sheet-host';
-import { relativeDay } from '@/domain/calendar/day-format';
 import { readAmount, readAnswer } from '@/domain/input';
 import { editableAmount } from '@/domain/money/money-format';
 import { mayBeInBalance } from '@/domain/plan/check-in';
@@ -13,16 +12,17 @@ import { settle } from '@/store/commands/occurrence';
 import { useHousehold, usePlan, usePreview } from '@/store/hooks';
 
 import { FormSheet } from '../shared/form-sheet';
+import { InBalanceField } from '../shared/in-balance-question';
 import { useActions } from '../shared/use-actions';
 import { settledText } from '../shared/use-settle';
 
 const WORDS = {
-  bill: { verb: 'paid', no: 'No, take it off now', open: 'Still owed', closed: 'Not owed' },
-  income: { verb: 'received', no: 'No, add it now', open: 'Still to come', closed: 'Not coming' },
+  bill: { verb: 'paid', open: 'Still owed', closed: 'Not owed' },
+  income: { verb: 'received', open: 'Still to come', closed: 'Not coming' },
 };
 
-/** Marks a bill paid or pay received, with the amount that really moved. */
-export function SettleSheet({ occurrence }: { occurrence: Occurrence }) {
+/** Marks a bill paid or pay received, with the amount that really moved. `typed` is that, if known. */
+export function SettleSheet({ occurrence, typed }: { occurrence: Occurrence; typed?: string }) {
   const household = useHousehold();
   const format = useFormat();
   const plan = usePlan();
@@ -32,19 +32,20 @@ export function SettleSheet({ occurrence }: { occurrence: Occurrence }) {
   const words = WORDS[series.kind];
   const mustAsk = mayBeInBalance(household, occurrence);
 
+  const read = (amount: string) => readAmount(amount, format.style, 'positive', dueCents);
   const restOf = (amount: string) => {
-    const reading = readAmount(amount, format.style);
+    const reading = read(amount);
     return 'value' in reading ? dueCents - reading.value : 0;
   };
   const form = useForm({
     initial: {
-      amount: editableAmount(dueCents, format.style),
+      amount: typed || editableAmount(dueCents, format.style),
       // Money out counts until the user says it is gone, and money in only once they say it is coming.
       restOwed: series.kind === 'bill',
       inBalance: null as boolean | null,
     },
     parse: ({ amount, restOwed, inBalance }, need) => ({
-      amountCents: need('amount', readAmount(amount, format.style)),
+      amountCents: need('amount', read(amount)),
       restOwed: restOwed && restOf(amount) > 0,
       inBalance: mustAsk && need('inBalance', readAnswer(inBalance)),
     }),
@@ -79,16 +80,7 @@ export function SettleSheet({ occurrence }: { occurrence: Occurrence }) {
           {...form.field('restOwed')}
         />
       )}
-      {mustAsk && (
-        <ChoiceField
-          label={`Was it in the balance you typed ${relativeDay(household.account.typed.day, format.today)}?`}
-          options={[
-            { value: true, label: 'Yes, it was included' },
-            { value: false, label: words.no },
-          ]}
-          {...form.field('inBalance')}
-        />
-      )}
+      {mustAsk && <InBalanceField isOutflow={series.kind === 'bill'} {...form.field('inBalance')} />}
     </FormSheet>
   );
 }

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { AmountField } from '@/components/form/amount-field';
@@ -38,6 +38,8 @@ const STEPS = [
   },
 ] as const;
 
+const stepBefore = (step: number) => (step === 2 ? 1 : 0);
+
 function Progress({ step }: { step: number }) {
   const colors = useColors();
   return (
@@ -67,6 +69,16 @@ export function Onboarding() {
   const { style, today } = useFormat();
   const [step, setStep] = useState<0 | 1 | 2>(0);
   const [payVaries, setPayVaries] = useState(false);
+
+  // Android's back button would otherwise close the app, and drop the answers so far.
+  useEffect(() => {
+    if (step === 0 || Platform.OS === 'web') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStep(stepBefore(step));
+      return true;
+    });
+    return () => listener.remove();
+  }, [step]);
 
   function leavePay(varies: boolean) {
     setPayVaries(varies);
@@ -109,9 +121,7 @@ export function Onboarding() {
     <>
       <SaveFailure failure={failure} />
       <Line>
-        {step > 0 && (
-          <Button grow kind="secondary" label="Back" onPress={() => setStep(step === 2 ? 1 : 0)} />
-        )}
+        {step > 0 && <Button grow kind="secondary" label="Back" onPress={() => setStep(stepBefore(step))} />}
         <Button grow label={step === 2 ? 'Show my figure' : 'Continue'} onPress={submit} />
       </Line>
     </>

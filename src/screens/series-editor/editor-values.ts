@@ -110,12 +110,13 @@ export function readValues(
   initial: EditorValues,
   need: Need<EditorValues>,
   format: Format,
+  original?: Series,
 ): NewSeries {
   const { autopay, saveUp, main, reminderLeadDays } = values;
   return {
     kind,
     name: need('name', readName(values.name)),
-    amountCents: need('amount', readAmount(values.amount, format.style)),
+    amountCents: need('amount', readAmount(values.amount, format.style, 'positive', original?.amountCents)),
     rule: readRule(values, initial, need, format),
     autopay,
     saveUp,

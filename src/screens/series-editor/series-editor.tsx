@@ -14,7 +14,7 @@ import { civil } from '@/domain/calendar/day';
 import type { Series } from '@/domain/records';
 import { keptOverdue } from '@/domain/series/edit';
 import { nextOpen } from '@/domain/series/occurrences';
-import { deleteSeries, stopSeries } from '@/store/commands/series';
+import { deleteSeries, editSeries, stopSeries } from '@/store/commands/series';
 import type { Command } from '@/store/draft';
 import { useHousehold } from '@/store/hooks';
 
@@ -61,7 +61,7 @@ export function SeriesEditor({ kind, original, proposal, onOutdated }: Props) {
 
   const form = useForm({
     initial,
-    parse: (values, need) => readValues(kind, values, initial, need, format),
+    parse: (values, need) => readValues(kind, values, initial, need, format, original),
   });
   const leave = useLeaveGuard(form.dirty || Object.values(proposal?.values ?? {}).some(Boolean));
   const [following, setFollowing] = useState(false);
@@ -84,6 +84,17 @@ export function SeriesEditor({ kind, original, proposal, onOutdated }: Props) {
     const read = form.check();
     if (read && original) edit(original.id, editBetween(initial, form.values, read));
     else if (read) add({ ...read, source: proposal?.source });
+  }
+
+  /** Whatever was typed is saved with it, apart from the schedule that is ending. */
+  function stop({ id, name }: Series) {
+    const read = form.check();
+    if (!read) return;
+    const typed = { ...editBetween(initial, form.values, read), schedule: undefined };
+    commit((draft) => {
+      editSeries(id, typed)(draft);
+      if (draft.findSeries(id)) stopSeries(id)(draft);
+    }, `${name} stopped. Anything already due stays open.`);
   }
 
   const nextDates = nextDatesOf(form.values, initial, live ?? original, format);
@@ -151,15 +162,7 @@ export function SeriesEditor({ kind, original, proposal, onOutdated }: Props) {
       )}
       <EditorOptions kind={kind} form={form} nextDatesText={nextDatesText(nextDates, format)} />
       {live && <OpenDates series={live} onOpen={() => setFollowing(true)} />}
-      {canStop && (
-        <Button
-          kind="secondary"
-          label="Stop future ones"
-          onPress={() =>
-            commit(stopSeries(live.id), `${live.name} stopped. Anything already due stays open.`)
-          }
-        />
-      )}
+      {canStop && <Button kind="secondary" label="Stop future ones" onPress={() => stop(live)} />}
     </Screen>
   );
 }

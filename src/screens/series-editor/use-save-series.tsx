@@ -1,7 +1,9 @@
 import { useFormat } from '@/components/format';
 import { QuestionSheet } from '@/components/sheet/question-sheet';
 import { useSheets } from '@/components/sheet/sheet-host';
+import { capitalize } from '@/domain/calendar/day-format';
 import type { HolidayRegion } from '@/domain/calendar/working-days';
+import { mayBeInBalance } from '@/domain/plan/check-in';
 import { replaceableOverdue } from '@/domain/series/edit';
 import { ruleDates } from '@/domain/series/rule';
 import { addSeries, editSeries, type NewSeries, type SeriesEdit } from '@/store/commands/series';
@@ -13,7 +15,8 @@ type Commit = (command: Command<unknown>, text: string) => void;
 
 /** Saving, with the two questions that it may have to ask first. A region that was picked is saved too. */
 export function useSaveSeries(commitAlone: Commit, region?: HolidayRegion | null) {
-  const { series, settings } = useHousehold();
+  const household = useHousehold();
+  const { series, settings } = household;
   const format = useFormat();
   const sheets = useSheets();
   const holidays = region === undefined ? settings.holidays : region;
@@ -26,19 +29,25 @@ export function useSaveSeries(commitAlone: Commit, region?: HolidayRegion | null
     }, text);
 
   function add(input: NewSeries) {
-    const finish = (pastIsSettled: boolean) =>
-      commit(addSeries({ ...input, pastIsSettled }), `${input.name} added.`);
+    const finish = (pastIsSettled: boolean, lastIsNotInBalance = false) =>
+      commit(addSeries({ ...input, pastIsSettled, lastIsNotInBalance }), `${input.name} added.`);
     const [first, ...more] = ruleDates(input.rule, holidays, { through: today - 1 });
     if (first === undefined) return finish(false);
 
     const settled = input.kind === 'bill' ? 'paid' : 'received';
     const since = more.length > 0 ? `, and ${more.length} more since` : '';
+    const notInBalance = {
+      label: `${capitalize(settled)}, but ${more.length > 0 ? 'the last is ' : ''}not in my balance yet`,
+      onPress: () => finish(true, true),
+    };
+    const mustAsk = mayBeInBalance(household, { kind: input.kind, date: more.at(-1) ?? first });
     sheets.show(
       <QuestionSheet
         title={`Already ${settled}?`}
         text={`${input.name} was due on ${format.day(first)}${since}.`}
         answers={[
           { label: `Yes, ${more.length > 0 ? 'all ' : ''}${settled}`, onPress: () => finish(true) },
+          ...(mustAsk ? [notInBalance] : []),
           {
             label: input.kind === 'bill' ? 'No, still owed' : 'No, still expected',
             onPress: () => finish(false),

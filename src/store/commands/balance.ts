@@ -4,17 +4,20 @@ import type { OccurrenceRef } from '@/domain/series/occurrences';
 
 import type { Command } from '../draft';
 import { settle } from './occurrence';
+import { realize } from './what-if';
 
 export interface CheckIn {
   amountCents: Cents;
   /** Bills and pay that are already in the typed figure. */
   included?: readonly OccurrenceRef[];
+  /** The ids of planned pay that is in it too. */
+  planned?: readonly string[];
   /** Payments that have not left the bank yet. */
   pending?: readonly Entry[];
 }
 
 export const checkIn =
-  ({ amountCents, included = [], pending = [] }: CheckIn): Command<Entry> =>
+  ({ amountCents, included = [], planned = [], pending = [] }: CheckIn): Command<Entry> =>
   (draft) => {
     const balanceCents = amountCents + sumCents(pending, (payment) => payment.changeCents);
     const pendingSeqs = pending.map(({ seq }) => seq);
@@ -27,6 +30,7 @@ export const checkIn =
     });
     draft.setAccount({ typed: { seq: entry.seq, day: entry.day, pendingSeqs } });
     for (const ref of included) settle(ref, { inBalance: true })(draft);
+    for (const id of planned) realize(id, true)(draft);
     return entry;
   };
 
@@ -37,6 +41,6 @@ export const spend =
 
 /** Money in that belongs to no schedule. */
 export const gotPaid =
-  (amountCents: Cents, name = ''): Command<Entry> =>
+  (amountCents: Cents, name = '', inBalance = false): Command<Entry> =>
   (draft) =>
-    draft.record({ kind: 'received', name, amountCents, changeCents: amountCents });
+    draft.record({ kind: 'received', name, amountCents, changeCents: inBalance ? 0 : amountCents });

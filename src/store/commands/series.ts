@@ -25,6 +25,8 @@ export interface NewSeries extends SeriesDetails {
   source?: Series['source'];
   /** Its dates before today are settled already. */
   pastIsSettled?: boolean;
+  /** The last of those was settled after the balance was typed, whatever its date. */
+  lastIsNotInBalance?: boolean;
 }
 
 /** Only what the user changed, so that an edit never undoes another window's. */
@@ -77,8 +79,10 @@ export const addSeries =
     };
     putWithDetails(draft, series, input);
     if (input.pastIsSettled) {
-      for (const past of openOccurrences(series, draft.context.holidays, { through: draft.today - 1 })) {
-        settle(refOf(past), { inBalance: mayBeInBalance(draft.household, past) })(draft);
+      const dates = openOccurrences(series, draft.context.holidays, { through: draft.today - 1 });
+      const late = input.lastIsNotInBalance ? dates.at(-1) : undefined;
+      for (const past of dates) {
+        settle(refOf(past), { inBalance: past !== late && mayBeInBalance(draft.household, past) })(draft);
       }
     }
     return series.id;

@@ -1,4 +1,4 @@
-import { checkIn, spend } from './balance';
+import { checkIn, gotPaid, spend } from './balance';
 import { settle } from './occurrence';
 import { revert } from './revert';
 import { deleteSeries, editSeries } from './series';
@@ -61,4 +61,13 @@ test('a payment that was in an undone balance still counts after its bill is del
   await home.run(deleteSeries(home.series('Phone').id));
   await home.run(undoEntry(typed.seq));
   expect(home.plan().safeCents).toBe(41000);
+});
+
+test('unnamed pay that was in an undone balance comes back as a question', async () => {
+  const home = await live();
+  const { seq } = await home.run(checkIn({ amountCents: 70000 }));
+  await home.run(gotPaid(20000, '', true));
+  await home.run(undoEntry(seq));
+  expect(home.household.account.balanceCents).toBe(50000);
+  expect(home.household.whatIfs).toMatchObject([{ kind: 'paycheck', label: 'Pay', amountCents: 20000 }]);
 });

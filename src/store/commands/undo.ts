@@ -100,7 +100,7 @@ async function undoTypedBalance(entry: Entry, history: History): Promise<Command
       if (cancel(draft)) continue;
       stage({
         kind: kind === 'received' ? 'paycheck' : 'purchase',
-        label: name,
+        label: name || 'Pay',
         amountCents,
         date: Math.min(occurrence?.date ?? entry.day, draft.today - 1),
         repeat: null,

@@ -1,3 +1,4 @@
+import type { Cents } from '@/domain/money/money-format';
 import type { Entry, WhatIf } from '@/domain/records';
 
 import type { Command } from '../draft';
@@ -31,16 +32,19 @@ export const adopt =
     return addSeries({ kind: kind === 'purchase' ? 'bill' : 'income', name, amountCents, rule })(draft);
   };
 
-/** Makes a what-if real. A repeating one carries on as a bill or an income. */
+/** Makes a what-if real, at its own amount unless given one. A repeating one carries on as a bill or an income. */
 export const realize =
-  (id: string, inBalance: boolean): Command<Entry | null> =>
+  (id: string, inBalance: boolean, actualCents?: Cents): Command<Entry | null> =>
   (draft) => {
     const whatIf = draft.household.whatIfs.find((it) => it.id === id);
     if (!whatIf || whatIf.repeat) {
       const seriesId = adopt(id)(draft);
-      return seriesId === null ? null : settle({ seriesId, place: 0 }, { inBalance })(draft);
+      return seriesId === null
+        ? null
+        : settle({ seriesId, place: 0 }, { inBalance, amountCents: actualCents })(draft);
     }
-    const { kind, label: name, amountCents } = whatIf;
+    const { kind, label: name } = whatIf;
+    const amountCents = actualCents ?? whatIf.amountCents;
     const isPurchase = kind === 'purchase';
     draft.removeWhatIf(id);
     const changeCents = inBalance ? 0 : isPurchase ? -amountCents : amountCents;

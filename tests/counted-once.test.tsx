@@ -1,0 +1,133 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, screen, waitFor } from 'expo-router/testing-library';
+import { BackHandler, Platform } from 'react-native';
+
+import { sqliteStorage } from '@/device/storage/sqlite-storage';
+import { changeSettings } from '@/store/commands/setup';
+
+import { live, MONTHLY } from './support/household';
+import { launch, tap, type } from './support/phone-app';
+import { scratchPath } from './support/scratch';
+import { sqliteFile } from '../tools/sqlite-file';
+
+const figureIs = (text) => waitFor(() => expect(screen.getByTestId('figure')).toHaveTextContent(text));
+const PHONE = { name: 'Phone', amount: 4050, first: '2027-01-09', repeat: MONTHLY };
+const TIPS = { do: 'stage', kind: 'paycheck', label: 'Tips', amount: 20000 };
+const payOn = (first) => [{ name: 'Pay', amount: 100000, first, repeat: MONTHLY }];
+
+test('"Got paid" asks about a balance that was typed today', async () => {
+  await launch({ incomes: [] });
+  await tap('Got paid');
+  await type('Amount', '200');
+  await tap('Save');
+  await screen.findByText('Choose one.');
+  await tap('Yes, it was included', 'radio');
+  await tap('Save');
+  await screen.findByText('$200 recorded.');
+  await figureIs('$450.00');
+});
+
+test('planned pay that comes through "Got paid" counts once, at what came', async () => {
+  await launch({ incomes: [], steps: [TIPS] });
+  await tap('Got paid');
+  await tap(/Tips/, 'checkbox');
+  await type('Amount', '150');
+  await tap('No, add it now', 'radio');
+  await tap('Save');
+  await figureIs('$600.00');
+  await tap('Undo');
+  await figureIs('$650.00');
+});
+
+test('planned pay that is in a typed balance counts once', async () => {
+  await launch({ steps: [TIPS] });
+  await tap('Update balance');
+  await type('What does your bank say now?', '690');
+  await tap(/Tips/, 'checkbox');
+  await tap('Save');
+  await figureIs('$640.00');
+});
+
+test('past planned pay asks about a balance typed just before its date', async () => {
+  await launch({ today: '2027-01-03', steps: [{ ...TIPS, date: '2027-01-05' }] });
+  await tap('Yes, it came');
+  await screen.findByText('Already in your balance?');
+});
+
+test('an amount typed in "Got paid" goes with the expected pay that is then chosen', async () => {
+  await launch({ incomes: [{ ...payOn('2027-01-07')[0], main: false }] });
+  await tap('Got paid');
+  await type('Or other money', '800');
+  await tap(/Due tomorrow/);
+  expect(await screen.findByLabelText('Amount received')).toHaveDisplayValue('800');
+});
+
+test('Home gives both figures for pay that may be in the balance, and moving it needs a date', async () => {
+  await launch({ incomes: payOn('2027-01-05') });
+  await screen.findByText(/Once it is in, safe to spend is \$1,450\.00\./);
+  await screen.findByText('If your balance has it already, that is $450.00.');
+  await tap('Other answers');
+  await tap('Expect it on another day');
+  await tap('Save');
+  await screen.findByText('Choose a date.');
+});
+
+test('a bill that was paid early is settled by a check-in', async () => {
+  await launch({ bills: [PHONE] });
+  await tap(/In 3 days/);
+  await tap('Already in my balance');
+  await type('What does your bank say now?', '460');
+  await tap('Save');
+  await figureIs('$410.00');
+});
+
+test('a new bill that was paid after the balance was typed comes off it', async () => {
+  await launch();
+  await tap('Add bill');
+  await type('Biller', 'Water');
+  await type('Amount', '30');
+  await tap(/^Due date/);
+  const picker =
+    Platform.OS === 'android'
+      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
+      : screen.UNSAFE_getByProps({ display: 'inline' }).props;
+  await act(() => picker.onValueChange({}, new Date(2027, 0, 4)));
+  await tap('Save');
+  await tap('Paid, but not in my balance yet');
+  await figureIs('$420.00');
+});
+
+test('an amount with cents can be kept in a currency without them', async () => {
+  const home = await live({ bills: [PHONE] }, sqliteStorage(sqliteFile(scratchPath('planner.db'))));
+  await home.run(changeSettings({ currency: 'JPY' }));
+  await home.store.close();
+  await launch(null);
+  await tap(/In 3 days/);
+  await tap('Edit bill');
+  await type('Biller', 'Mobile');
+  await tap('Save');
+  await screen.findByText('Changes saved.');
+  await tap(/In 3 days/);
+  await tap('Pay all or part');
+  await tap('Mark paid');
+  await screen.findByText('Mobile marked paid.');
+});
+
+test('"Stop future ones" keeps what was typed', async () => {
+  await launch({ bills: [{ ...PHONE, first: '2027-01-06' }] });
+  await tap(/Today/);
+  await tap('Edit bill');
+  await type('Amount', '90');
+  await tap('Stop future ones');
+  await figureIs('$360.00');
+});
+
+test("Android's back button goes to the step before, with its answer", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await launch(null);
+  await type('Current balance', '500');
+  await tap('Continue');
+  await screen.findByText('Step 2 of 3');
+  await act(() => expect(listen.mock.calls.at(-1)[1]()).toBe(true));
+  expect(await screen.findByLabelText('Current balance')).toHaveDisplayValue('500');
+});
