@@ -1,4 +1,4 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
@@ -90,7 +90,7 @@ test('a new bill that was paid after the balance was typed comes off it', async 
   const picker =
     Platform.OS === 'android'
       ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
-      : screen.UNSAFE_getByProps({ display: 'inline' }).props;
+      : screen.UNSAFE_getByType(DateTimePicker).props;
   await act(() => picker.onValueChange({}, new Date(2027, 0, 4)));
   await tap('Save');
   await tap('Paid, but not in my balance yet');
