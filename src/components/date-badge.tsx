@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { civil, type Day } from '@/domain/calendar/day';
 import { shortMonthName } from '@/domain/calendar/day-format';
@@ -8,13 +8,19 @@ import { Text } from './text';
 export function DateBadge({ day, late }: { day: Day; late?: boolean }) {
   const { month, date } = civil(day);
   return (
-    <View style={{ alignItems: 'center', minWidth: 32 }}>
-      <Text variant="caption" color={late ? 'negative' : 'muted'} style={{ textTransform: 'uppercase' }}>
+    <View style={styles.badge}>
+      <Text variant="caption" color={late ? 'negative' : 'muted'} style={styles.month}>
         {shortMonthName(month)}
       </Text>
-      <Text variant="strong" color={late ? 'negative' : 'text'} style={{ fontSize: 19, fontWeight: '700' }}>
+      <Text variant="strong" color={late ? 'negative' : 'text'} style={styles.date}>
         {date}
       </Text>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { alignItems: 'center', minWidth: 32 },
+  month: { textTransform: 'uppercase' },
+  date: { fontSize: 19, fontWeight: '700' },
+});

@@ -1,5 +1,6 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { styleTable } from './style-table';
 import { space } from './theme';
 
 interface Props extends ViewProps {
@@ -9,7 +10,7 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap, grow, style, ...rest }: Props) {
-  return <View style={[{ gap: gap && space[gap] }, grow && { flex: 1 }, style]} {...rest} />;
+  return <View style={[gap && gaps[gap], grow && styles.grow, style]} {...rest} />;
 }
 
 export function Line({
@@ -20,15 +21,14 @@ export function Line({
   ...rest
 }: Props & { wrap?: boolean; spread?: boolean }) {
   return (
-    <Column
-      gap={gap}
-      style={[
-        { flexDirection: 'row', alignItems: 'center' },
-        wrap && { flexWrap: 'wrap' },
-        spread && { justifyContent: 'space-between' },
-        style,
-      ]}
-      {...rest}
-    />
+    <Column gap={gap} style={[styles.line, wrap && styles.wrap, spread && styles.spread, style]} {...rest} />
   );
 }
+
+const gaps = styleTable(space, (gap) => ({ gap }));
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+});

@@ -1,8 +1,9 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import type { Phrase } from '@/domain/phrase';
 
-import { type ColorName, fontFamily, MAX_TEXT_SCALE, type, useColors } from './theme';
+import { styleTable } from './style-table';
+import { type ColorName, fontFamily, MAX_TEXT_SCALE, palettes, type, useScheme } from './theme';
 
 export interface Props extends TextProps {
   variant?: keyof typeof type;
@@ -14,11 +15,11 @@ export interface Props extends TextProps {
 const keepSigns = (text: string) => text.replace(/ −(?=\D)/g, ' −\u2060');
 
 export function Text({ variant = 'body', color = 'text', center, style, children, ...rest }: Props) {
-  const colors = useColors();
+  const ink = inks[useScheme()][color];
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      style={[type[variant], { fontFamily, color: colors[color] }, center && { textAlign: 'center' }, style]}
+      style={[variants[variant], ink, center && styles.center, style]}
       {...rest}
     >
       {typeof children === 'string' ? keepSigns(children) : children}
@@ -37,7 +38,7 @@ export function PhraseText({ phrase, ...rest }: Props & { phrase: Phrase }) {
         typeof part === 'string' ? (
           part
         ) : (
-          <NativeText key={index} style={{ fontWeight: '700' }}>
+          <NativeText key={index} style={styles.bold}>
             {keepSigns(` ${part.strong}`).slice(1)}
           </NativeText>
         ),
@@ -45,3 +46,10 @@ export function PhraseText({ phrase, ...rest }: Props & { phrase: Phrase }) {
     </Text>
   );
 }
+
+const variants = styleTable(type, (variant) => ({ ...variant, fontFamily }));
+const inks = {
+  light: styleTable(palettes.light, (color) => ({ color })),
+  dark: styleTable(palettes.dark, (color) => ({ color })),
+};
+const styles = StyleSheet.create({ center: { textAlign: 'center' }, bold: { fontWeight: '700' } });

@@ -1,4 +1,5 @@
-import { Platform, type TextStyle, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { Appearance, type ColorSchemeName, Platform, type TextStyle } from 'react-native';
 
 const light = {
   background: '#F5F6F3',
@@ -51,8 +52,17 @@ const dark: Colors = {
   figure: '#123F31',
 };
 
+export const palettes = { light, dark };
+
+/** One listener for the whole app, as one in every text and icon slows each screen down. */
+export const SchemeContext = createContext<ColorSchemeName | null>(null);
+
+export function useScheme(): keyof typeof palettes {
+  return (use(SchemeContext) ?? Appearance.getColorScheme()) === 'dark' ? 'dark' : 'light';
+}
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? dark : light;
+  return palettes[useScheme()];
 }
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 20, xxl: 32 };

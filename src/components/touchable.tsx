@@ -1,5 +1,12 @@
 import { createContext, use } from 'react';
-import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 import { TARGET } from './theme';
 
@@ -27,12 +34,14 @@ export function Touchable({ style, role = 'button', onPress, ...rest }: Props) {
     <Pressable
       role={role}
       onPress={() => ignored || onPress()}
-      style={({ pressed }) => [
-        { minHeight: TARGET, minWidth: TARGET, opacity: pressed || rest.disabled ? 0.6 : 1 },
-        style,
-      ]}
+      style={({ pressed }) => [styles.target, (pressed || rest.disabled) && styles.dimmed, style]}
       {...spaceBar}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, minWidth: TARGET },
+  dimmed: { opacity: 0.6 },
+});

@@ -1,10 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 
 import { FormatContext } from '@/components/format';
 import { SheetHost } from '@/components/sheet/sheet-host';
-import { useColors } from '@/components/theme';
+import { SchemeContext, useColors } from '@/components/theme';
 import { ToastProvider } from '@/components/toast';
 import { cacheForOffline } from '@/device/offline-cache';
 import { deviceRegion } from '@/device/region';
@@ -48,7 +48,7 @@ function Providers({ children }: { children: ReactNode }) {
   );
 }
 
-export function Shell() {
+function App() {
   const [store] = useState(() => new PlannerStore(deviceStorage(), undefined, copiesOf(deviceStorage)));
   useEffect(() => {
     cacheForOffline();
@@ -69,5 +69,13 @@ export function Shell() {
         </AppLock>
       </SessionProvider>
     </View>
+  );
+}
+
+export function Shell() {
+  return (
+    <SchemeContext value={useColorScheme()}>
+      <App />
+    </SchemeContext>
   );
 }
