@@ -2,6 +2,7 @@ import {
   createContext,
   type ReactNode,
   use,
+  useDeferredValue,
   useEffect,
   useMemo,
   useState,
@@ -54,8 +55,18 @@ export function SessionProvider({ store: own, children }: { store: PlannerStore;
   return <SessionContext value={session}>{children}</SessionContext>;
 }
 
-export function useSession(): Session {
+/** A context of its own, because React visits every reader of a context that has changed further up. */
+const ScreenSessionContext = createContext<Session | null>(null);
+
+/** While hidden, its children catch up with a change after whatever is in view. Shown, they are current. */
+export function DeferWhileHidden({ hidden, children }: { hidden: boolean; children: ReactNode }) {
   const session = use(SessionContext);
+  const deferred = useDeferredValue(session);
+  return <ScreenSessionContext value={hidden ? deferred : session}>{children}</ScreenSessionContext>;
+}
+
+export function useSession(): Session {
+  const session = use(ScreenSessionContext) ?? use(SessionContext);
   if (!session) throw new Error('useSession needs a SessionProvider.');
   return session;
 }

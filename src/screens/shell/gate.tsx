@@ -1,5 +1,5 @@
 import { router, Stack } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 
 import { useColors } from '@/components/theme';
 import { useSession } from '@/store/session';
@@ -9,10 +9,15 @@ import { useBanner } from './use-banner';
 import { Onboarding } from '../onboarding/onboarding';
 import { Recovery } from '../recovery/recovery';
 
+/** Drawing the navigator again would draw every screen again. */
+const Routes = memo(function Routes() {
+  const backgroundColor = useColors().background;
+  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />;
+});
+
 /** Routes are drawn only while there is a household, so no screen has to cope without one. */
 function Content() {
   const { state } = useSession();
-  const backgroundColor = useColors().background;
   switch (state.status) {
     case 'loading':
       return null;
@@ -21,7 +26,7 @@ function Content() {
     case 'empty':
       return <Onboarding />;
     case 'ready':
-      return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />;
+      return <Routes />;
   }
 }
 
@@ -38,7 +43,8 @@ export function HomeAfterOnboarding() {
   const { status } = useSession().state;
   const previous = useRef(status);
   useEffect(() => {
-    if (previous.current !== 'loading' && previous.current !== status && status === 'ready') router.dismissTo('/');
+    if (previous.current !== 'loading' && previous.current !== status && status === 'ready')
+      router.dismissTo('/');
     previous.current = status;
   }, [status]);
   return null;

@@ -1,14 +1,17 @@
+import { useIsFocused } from 'expo-router';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import House from 'lucide-react-native/icons/house';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { column, space, useColors } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
+import { DeferWhileHidden } from '@/store/session';
 
 import { ReminderResponses } from '../reminders/reminder-responses';
 
@@ -52,10 +55,18 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
+function TabScene({ children }: { children: ReactNode }) {
+  return <DeferWhileHidden hidden={!useIsFocused()}>{children}</DeferWhileHidden>;
+}
+
 export function TabLayout() {
   return (
     <>
-      <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs
+        tabBar={(props) => <TabBar {...props} />}
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+        screenOptions={{ headerShown: false }}
+      >
         {TABS.map(({ name, title }) => (
           <Tabs.Screen key={name} name={name} options={{ title }} />
         ))}
