@@ -8,6 +8,7 @@ import { toIso } from '@/domain/calendar/day';
 import { useHousehold } from '@/store/hooks';
 import { useSession } from '@/store/session';
 
+import { useTask } from '../backup/use-task';
 import { LockRow } from '../lock/lock-row';
 import { useErase } from '../shared/use-erase';
 
@@ -17,6 +18,7 @@ export function DataSection() {
   const { today, style } = useFormat();
   const confirmErase = useErase();
   const toast = useToast();
+  const exporting = useTask();
   const failed = () => toast({ text: 'The export could not be made. Try again.', isError: true });
 
   async function exportAll() {
@@ -40,8 +42,8 @@ export function DataSection() {
         <Row
           trailing
           title="Export as CSV"
-          detail="Every record, for a spreadsheet"
-          onPress={() => void exportAll().catch(failed)}
+          detail={exporting.busy ? 'Working…' : 'Every record, for a spreadsheet'}
+          onPress={() => exporting.run(() => exportAll().catch(failed))}
         />
         <Row title="Erase all data" titleColor="negative" onPress={confirmErase} />
       </Rows>
