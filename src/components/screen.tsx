@@ -104,7 +104,8 @@ export function ListScreen<Item>({
         keyExtractor={keyOf}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[column, styles.content]}
-        windowSize={7}
+        windowSize={5}
+        maxToRenderPerBatch={5}
         onEndReached={onEndReached}
         ListEmptyComponent={empty}
         ListHeaderComponent={
