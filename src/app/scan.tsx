@@ -1,1 +1,1 @@
-export { Scan as default } from '@/screens/scan/scan';
+export { Scan as default } from '@/screens/shell/rare-screens';

@@ -5,12 +5,14 @@ import { useColors } from '@/components/theme';
 import { useSession } from '@/store/session';
 
 import { BannerFrame } from './banner';
+import { warmUp } from './rare-screens';
 import { useBanner } from './use-banner';
 import { Onboarding } from '../onboarding/onboarding';
 import { Recovery } from '../recovery/recovery';
 
 /** Drawing the navigator again would draw every screen again. */
 const Routes = memo(function Routes() {
+  useEffect(() => warmUp(), []);
   const backgroundColor = useColors().background;
   return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />;
 });

@@ -1,0 +1,5 @@
+/** A phone has all its code at hand. */
+export { ImportScreen } from '../import/import-screen';
+export { Scan } from '../scan/scan';
+
+export function warmUp() {}
