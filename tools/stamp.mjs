@@ -21,3 +21,6 @@ export async function unlessFresh(stamp, inputs, work) {
   await work();
   writeFileSync(stamp, digest);
 }
+
+export const unlessInstalled = (install) =>
+  unlessFresh('node_modules/.installed', ['package-lock.json'], install);
