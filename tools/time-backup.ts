@@ -1,7 +1,8 @@
-// Times a backup and a restore of the benchmark's heavy household. docs/backups.md has the command.
+// Times a backup and a restore of the benchmark's heavy household. docs/figures.md has the command.
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { monitorEventLoopDelay } from 'node:perf_hooks';
 
 // A phone decodes text with this, in JavaScript.
 import { TextDecoder } from 'expo/src/winter/TextDecoder';
@@ -32,7 +33,12 @@ async function measure(folder: string) {
   await seedOurs(describeHousehold('heavy', today), open());
   const store = new PlannerStore(open(), undefined, copiesOf(open));
   await store.load();
+  const delay = monitorEventLoopDelay({ resolution: 1 });
+  delay.enable();
   await timed('Last good copy, made anew', () => store.updateCopy());
+  delay.disable();
+  const [usual, longest] = [delay.percentile(99), delay.max].map((ns) => Math.round(ns / 1e6));
+  console.log(`Its slices: ${usual} ms at the 99th percentile, and ${longest} ms at most`);
   await store.run(spend(1));
   await timed('Last good copy, after a command', () => store.updateCopy());
 

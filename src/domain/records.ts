@@ -4,7 +4,7 @@ import { dayOf } from './calendar/day';
 import { HOLIDAY_REGIONS } from './calendar/working-days';
 import { MAX_CENTS } from './money/money-format';
 
-// Everything that is stored, declared once. Rows are checked against these on the way in and out,
+// Everything that is stored, declared once. Rows are checked against these before they are written,
 // so a change here is a change of the stored format.
 
 export const MAX_NAME_LENGTH = 40;

@@ -1,7 +1,8 @@
 import type { Contents, RecordRow, Table } from '@/device/storage/storage';
 import type { Entry, Household, Series } from '@/domain/records';
 
-import { checkedEntryRow, decodeEntry, decodeRecord, encodeRecord, ONLY_ROW } from './rows';
+import { byOrder, checkedEntryRow, decodeEntry, decodeRecord, encodeRecord, ONLY_ROW } from './rows';
+import { mapInSlices } from './slices';
 import { DamageError } from './trouble';
 
 /** All that is stored. */
@@ -10,23 +11,14 @@ export interface Archive {
   finished: Series[];
   /** Oldest first. */
   entries: Entry[];
+  /** Damaged history was left out. */
+  hasGaps?: true;
 }
 
 /** Far above what a lifetime of commands uses up, and far below where counting would lose precision. */
 const HIGHEST_COUNTER = 2 ** 40;
-const ENTRIES_AT_ONCE = 1000;
-
-/** Maps history in slices, so that ten years of it do not freeze the screen. */
-export async function mapInSlices<From, To>(list: readonly From[], map: (item: From) => To): Promise<To[]> {
-  const mapped: To[] = [];
-  for (const item of list) {
-    if (mapped.push(map(item)) % ENTRIES_AT_ONCE === 0) await new Promise((resume) => setTimeout(resume));
-  }
-  return mapped;
-}
 
 const repeats = (keys: unknown[]) => new Set(keys).size < keys.length;
-const byOrder = (a: { order: number }, b: { order: number }) => a.order - b.order;
 
 /** Puts records that are each valid in order, and throws when they do not fit together. */
 export function checkedArchive({ household, finished, entries }: Archive): Archive {
@@ -49,7 +41,7 @@ export function checkedArchive({ household, finished, entries }: Archive): Archi
 /** Throws a `DamageError` unless every row can be read. */
 export async function archiveOf({ rows, entries }: Contents): Promise<Archive> {
   const all = <T extends Table>(table: T) =>
-    rows.filter((row) => row.table === table).map(({ json }) => decodeRecord(table, json));
+    rows.filter((row) => row.table === table).map((row) => decodeRecord(table, row));
   const [[settings], [account]] = [all('settings'), all('account')];
   if (!settings || !account) throw new DamageError('The settings or the balance are missing.');
   return checkedArchive({

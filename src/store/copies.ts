@@ -15,9 +15,9 @@ export async function overwrite(copy: Storage, changes: Changes, to: string): Pr
   });
 }
 
-/** False too when the copy cannot be read. */
+/** False too when the copy cannot be read, or is half made. */
 export const holdsData = (copy: Storage): Promise<boolean> =>
   copy.load().then(
-    ({ revision }) => revision !== null,
+    ({ rows }) => rows.length > 0,
     () => false,
   );

@@ -12,6 +12,6 @@ export interface History {
 export function historyOf(storage: Storage): History {
   return {
     entries: async (query) => (await storage.entries(query)).map(decodeEntry),
-    finished: async (id) => (await storage.finished(id)).map(({ json }) => decodeRecord('finished', json)),
+    finished: async (id) => (await storage.finished(id)).map((row) => decodeRecord('finished', row)),
   };
 }

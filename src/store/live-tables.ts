@@ -1,77 +1,100 @@
-import { createStore } from 'tinybase/store';
+import { createStore, type Store } from 'tinybase/store';
 
 import type { Changes, LiveTable, RecordRow } from '@/device/storage/storage';
 import type { Household } from '@/domain/records';
 
-import { BadRowError, decodeRecord, ONLY_ROW, type RecordOf } from './rows';
+import { BadRowError, byOrder, decodeRecord, ONLY_ROW, type RecordOf } from './rows';
+
+type Records = { [T in LiveTable]: Map<string, RecordOf[T]> };
+
+const noRecords = (): Records => ({
+  settings: new Map(),
+  account: new Map(),
+  series: new Map(),
+  whatIfs: new Map(),
+});
+
+export const isLive = <Row extends { table: string }>(row: Row): row is Row & { table: LiveTable } =>
+  row.table !== 'finished';
 
 /**
  * The stored rows that the plan needs, in TinyBase. It works out what a reload or a commit really
- * changed, so the household and each record in it keep their identity until then.
+ * changed, so the household and each list and record in it keep their identity until then.
  */
 export class LiveTables {
   /** Null until onboarding is done. */
   household: Household | null = null;
 
-  private readonly tables = createStore();
-  private decoded = new Map<string, unknown>();
-  private changed = false;
+  private tables: Store = createStore();
+  private records = noRecords();
+  private readonly changed = new Set<string>();
 
-  constructor() {
-    this.tables.addTablesListener(() => (this.changed = true));
-  }
-
-  /** Throws on a row that cannot be read. */
+  /** Throws on a row that cannot be read, and then holds what it held before. */
   replace(rows: readonly RecordRow[]) {
-    this.update(() => {
-      this.tables.delTables();
-      this.put(rows);
-    });
+    const live = rows.filter(isLive);
+    const records = noRecords();
+    for (const row of live) this.keep(records, row);
+    for (const table of ['settings', 'account'] as const)
+      if (live.length > 0 && !records[table].has(ONLY_ROW)) throw new BadRowError(table);
+    this.records = records;
+
+    if (this.household) {
+      this.tables.transaction(() => this.put(this.tables.delTables(), live));
+      return this.publish();
+    }
+    // A listener would double the cost of the first filling, in which everything is new anyway.
+    const tables = createStore();
+    tables.transaction(() => this.put(tables, live));
+    tables.addTableListener(null, (_, table) => this.changed.add(table));
+    this.tables = tables;
+    this.publish();
   }
 
   apply({ putRecords, deleteRecords }: Changes) {
-    this.update(() => {
-      for (const { table, id } of deleteRecords) this.tables.delRow(table, id);
-      this.put(putRecords);
+    const live = putRecords.filter(isLive);
+    for (const row of live) this.keep(this.records, row);
+    this.tables.transaction(() => {
+      for (const { table, id } of deleteRecords.filter(isLive)) {
+        this.records[table].delete(id);
+        this.tables.delRow(table, id);
+      }
+      this.put(this.tables, live);
     });
+    this.publish();
   }
 
-  private put(rows: readonly RecordRow[]) {
-    for (const { table, id, json } of rows)
-      if (table !== 'finished') this.tables.setCell(table, id, 'json', json);
+  /** How many rows there would be after these changes. */
+  countAfter({ replaceAll, putRecords, deleteRecords }: Changes): number {
+    const put = putRecords.filter(isLive);
+    if (replaceAll) return put.length;
+    const replaced = [...put, ...deleteRecords].filter(({ table, id }) => this.tables.hasRow(table, id));
+    return Object.values(this.records).reduce(
+      (count, { size }) => count + size,
+      put.length - replaced.length,
+    );
   }
 
-  private update(change: () => void) {
-    this.tables.transaction(change);
-    if (!this.changed) return;
-    this.household = this.read();
-    this.changed = false;
+  private keep<T extends LiveTable>(records: Records, row: RecordRow & { table: T }) {
+    const { table, id, json } = row;
+    const known = this.records[table].get(id);
+    const isSame = known && this.tables.getCell(table, id, 'json') === json;
+    records[table].set(id, isSame ? known : decodeRecord(table, row));
   }
 
-  private read(): Household | null {
-    const decoded = new Map<string, unknown>();
-    const record = <T extends LiveTable>(table: T, id: string) => {
-      const json = this.tables.getCell(table, id, 'json');
-      if (typeof json !== 'string') throw new BadRowError(table);
-      const value = (this.decoded.get(json) ?? decodeRecord(table, json)) as RecordOf[T];
-      decoded.set(json, value);
-      return value;
-    };
+  private put(tables: Store, rows: readonly RecordRow[]) {
+    for (const { table, id, json } of rows) tables.setCell(table, id, 'json', json);
+  }
+
+  private publish() {
+    const { household: before, records, changed } = this;
+    if (before && changed.size === 0) return;
     const list = <T extends 'series' | 'whatIfs'>(table: T) =>
-      this.tables
-        .getRowIds(table)
-        .map((id) => record(table, id))
-        .sort((a, b) => a.order - b.order);
-
-    const household = this.tables.hasTables()
-      ? {
-          settings: record('settings', ONLY_ROW),
-          account: record('account', ONLY_ROW),
-          series: list('series'),
-          whatIfs: list('whatIfs'),
-        }
-      : null;
-    this.decoded = decoded;
-    return household;
+      (before && !changed.has(table)
+        ? before[table]
+        : [...records[table].values()].sort(byOrder)) as Household[T];
+    const [settings, account] = [records.settings.get(ONLY_ROW), records.account.get(ONLY_ROW)];
+    this.household =
+      settings && account ? { settings, account, series: list('series'), whatIfs: list('whatIfs') } : null;
+    changed.clear();
   }
 }

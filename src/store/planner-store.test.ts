@@ -77,7 +77,7 @@ describe.each(Object.keys(BACKENDS))('on %s', (backend) => {
     await live({ bills }, open());
     const storage = open();
     const { revision } = await storage.load();
-    const bad = { table: 'series', id: 'x', json: '{"name":' };
+    const bad = { table: 'series', id: 'x', json: '{"name":', checksum: 0 };
     await storage.commit({ ...NO_CHANGES, putRecords: [bad] }, { from: revision, to: 'damaged' });
     const stored = await storage.load();
 
@@ -96,6 +96,20 @@ describe.each(Object.keys(BACKENDS))('on %s', (backend) => {
     await expect(home.run(spend(5))).rejects.toThrow('erased');
     expect(await open().load()).toEqual({ revision: null, rows: [] });
   });
+});
+
+test('a command keeps the identity of all that it left alone, and so does a reload', async () => {
+  const storage = memoryStorage();
+  const home = await live({ bills }, storage);
+  const before = home.household;
+  await home.run(spend(5));
+  expect(home.household.series).toBe(before.series);
+
+  await (await opened(storage)).run(settle(home.ref('Gym')));
+  await home.store.load();
+  expect(home.household.settings).toBe(before.settings);
+  const changed = home.household.series.filter((series) => !before.series.includes(series));
+  expect(changed.map(({ name }) => name)).toEqual(['Gym']);
 });
 
 test('a failed save changes nothing that is shown, and the next one works', async () => {

@@ -10,7 +10,11 @@ import { type Command, Draft, Refusal } from './draft';
 import { type History, historyOf } from './history';
 import { LastGoodCopy } from './last-good-copy';
 import { LiveTables } from './live-tables';
-import { DamageError, MissingDataError, troubleOf } from './trouble';
+import { recordsOf } from './mirror';
+import { checkNoRowIsLost, newRevision } from './revision';
+import { decodeEntry, decodeRecord } from './rows';
+import { salvage } from './salvage';
+import { MissingDataError, troubleOf } from './trouble';
 import { Turns } from './turns';
 
 export type StoreState =
@@ -62,8 +66,21 @@ export class PlannerStore {
     this.lastGood =
       copies &&
       new LastGoodCopy(copies.lastGood, {
-        revision: () => (this.state.status === 'ready' ? this.revision : null),
-        checkedContents: async () => (await this.readAll()).contents,
+        revision: () => (this.state.status === 'ready' && !this.sawDamage ? this.revision : null),
+        storedRevision: () => this.read(async () => (await storage.load()).revision),
+        records: () =>
+          this.read(async () => {
+            const records = await recordsOf(storage);
+            checkNoRowIsLost(records);
+            for (const row of records.rows) decodeRecord(row.table, row);
+            return records;
+          }),
+        entries: (query) =>
+          this.read(async () => {
+            const rows = await storage.entries(query);
+            rows.forEach(decodeEntry);
+            return rows;
+          }),
       });
     storage.watch?.(() => void this.load());
   }
@@ -102,9 +119,16 @@ export class PlannerStore {
     return this.turns.take(() => this.watchForDamage(query(this.history)));
   }
 
-  /** All that is stored, as of one moment. */
+  /** All that is stored, as of one moment. Once damage is known, it leaves out the history that has it. */
   async archive(): Promise<Archive> {
-    return (await this.readAll()).archive;
+    if (this.sawDamage) return this.turns.take(() => salvage(this.storage));
+    const read = async () => {
+      const contents = await this.turns.take(() => this.storage.dump());
+      if (contents.revision === null) throw new Refusal('The data was erased in another window.');
+      checkNoRowIsLost(contents);
+      return archiveOf(contents);
+    };
+    return this.watchForDamage(read());
   }
 
   /**
@@ -114,6 +138,12 @@ export class PlannerStore {
   restore(archive: Archive, { fromLastGood = false } = {}): Promise<void> {
     const changes = replacement(rowsOf(archive));
     return this.withCopies(async () => {
+      const lastGood = this.copies?.lastGood;
+      if (this.sawDamage && lastGood && !(await holdsData(lastGood))) {
+        // Between setting the damaged data aside and the commit, there would be nothing to start from.
+        await overwrite(lastGood, changes, newRevision(this.live.countAfter(changes)));
+        fromLastGood = true;
+      }
       for (let attempt = 0; attempt < MOST_ATTEMPTS; attempt++) {
         const from = await this.putAway();
         if (from === null) await this.putAwayLastGood(!fromLastGood);
@@ -153,23 +183,28 @@ export class PlannerStore {
   ): Promise<Result | null> {
     const copy = this.copies?.[name];
     if (!copy) return null;
-    if (name === 'lastGood') await this.updateCopy();
-    return this.withCopies(() => read(copy).finally(() => copy.close()));
+    const work = () => this.turns.take(() => read(copy).finally(() => copy.close()));
+    if (name !== 'lastGood') return work();
+    await this.updateCopy();
+    return this.lastGood?.whileStill(work) ?? null;
   }
 
   raw(): Promise<OutgoingFile> {
     return this.turns.take(() => this.storage.raw());
   }
 
-  /** The copies go first, so that an erase which is cut short does not look like lost data. */
+  /**
+   * The copies go first, so that an erase which is cut short does not look like lost data. They go
+   * again last, as another tab may have made one in between.
+   */
   erase(): Promise<void> {
     return this.withCopies(async () => {
       this.lastGood?.forget();
-      for (const copy of this.allCopies()) await copy.erase();
-      await this.storage.erase();
+      for (const storage of [...this.allCopies(), this.storage]) await storage.erase();
       this.sawDamage = false;
       this.live.replace([]);
       this.publish(null);
+      for (const copy of this.allCopies()) await copy.erase();
     });
   }
 
@@ -187,11 +222,12 @@ export class PlannerStore {
   /** The copy's turn comes first, because the copy itself waits for the store's. */
   private withCopies<Result>(work: () => Promise<Result>): Promise<Result> {
     const inTurn = () => this.turns.take(work);
+    this.lastGood?.interrupt();
     return this.lastGood ? this.lastGood.whileStill(inTurn) : inTurn();
   }
 
   private async commit(changes: Changes, from: string | null): Promise<boolean> {
-    const revision = { from, to: uuid() };
+    const revision = { from, to: newRevision(this.live.countAfter(changes)) };
     const done = await this.storage.commit(changes, revision).catch(async (error: unknown) => {
       if (troubleOf(error) === 'busy') throw error;
       // An error can follow a commit that took effect, and a user who then tries again would pay twice.
@@ -226,7 +262,7 @@ export class PlannerStore {
       if (!failed) this.setState({ status: 'failed', error: new MissingDataError() });
       return null;
     }
-    if (copies) await overwrite(copies.replaced, replacement(contents), uuid());
+    if (copies) await overwrite(copies.replaced, replacement(contents), contents.revision ?? uuid());
     return contents.revision;
   }
 
@@ -234,17 +270,9 @@ export class PlannerStore {
   private async putAwayLastGood(wanted: boolean) {
     if (!this.copies) return;
     const contents = wanted ? await this.copies.lastGood.dump().catch(() => null) : null;
-    if (contents?.revision) await overwrite(this.copies.replaced, replacement(contents), uuid());
+    if (contents?.rows.length)
+      await overwrite(this.copies.replaced, replacement(contents), contents.revision ?? uuid());
     else await this.copies.replaced.erase();
-  }
-
-  private readAll() {
-    const read = async () => {
-      const contents = await this.turns.take(() => this.storage.dump());
-      if (contents.revision === null) throw new Refusal('The data was erased in another window.');
-      return { contents, archive: await archiveOf(contents) };
-    };
-    return this.watchForDamage(read());
   }
 
   /**
@@ -267,10 +295,10 @@ export class PlannerStore {
     try {
       const { revision, rows } = await this.storage.load();
       if (this.state.status === 'ready' && revision === this.revision) return;
-      if (rows.length === 0 && revision !== null) throw new DamageError('The stored records are gone.');
-      if (rows.length === 0 && this.copies && (await holdsData(this.copies.lastGood))) {
+      checkNoRowIsLost({ revision, rows });
+      // A copy that cannot be read just now is a failure too: onboarding would lead to overwriting it.
+      if (rows.length === 0 && (await this.copies?.lastGood.load())?.rows.length)
         throw new MissingDataError();
-      }
       this.live.replace(rows);
       this.publish(revision);
       if (revision !== null) this.lastGood?.start();

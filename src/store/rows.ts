@@ -1,6 +1,6 @@
 import type { ZodMiniType } from 'zod/mini';
 
-import type { EntryRow, RecordRow, Table } from '@/device/storage/storage';
+import type { Checked, EntryRow, RecordRow, Table } from '@/device/storage/storage';
 import {
   type Account,
   accountSchema,
@@ -15,6 +15,7 @@ import {
 } from '@/domain/records';
 import { keyOf } from '@/domain/series/occurrences';
 
+import { checksumOf } from './checksum';
 import { DamageError } from './trouble';
 
 export interface RecordOf {
@@ -37,28 +38,43 @@ const SCHEMAS: { [T in Table]: ZodMiniType<RecordOf[T]> } = {
 export const ONLY_ROW = 'only';
 
 export class BadRowError extends DamageError {
-  constructor(what: string, cause?: unknown) {
-    super(`A stored record cannot be read (${what}).`, { cause });
+  constructor(what: string) {
+    super(`A stored record cannot be read (${what}).`);
   }
 }
 
-function decode<T>(schema: ZodMiniType<T>, json: string, what: string): T {
-  try {
-    return schema.parse(JSON.parse(json));
-  } catch (error) {
-    throw new BadRowError(what, error);
-  }
+export const byOrder = (a: { order: number }, b: { order: number }) => a.order - b.order;
+
+/** The row still holds what was written. Damage can leave a column of any type. */
+export const isWhole = ({ json, checksum }: Checked) =>
+  typeof json === 'string' && checksumOf(json) === checksum;
+
+function checked(record: object): Checked {
+  const json = JSON.stringify(record);
+  return { json, checksum: checksumOf(json) };
 }
 
-export function decodeRecord<T extends Table>(table: T, json: string): RecordOf[T] {
-  return decode(SCHEMAS[table], json, table);
+/** What was written had passed its schema, so the checksum stands in for that at a fraction of the cost. */
+function decode<T>(row: Checked, what: string): T {
+  if (!isWhole(row)) throw new BadRowError(what);
+  return JSON.parse(row.json);
 }
 
-export const decodeEntry = (row: EntryRow): Entry => decode(entrySchema, row.json, 'history');
+export function decodeRecord<T extends Table>(table: T, row: RecordRow): RecordOf[T] {
+  const record = decode<RecordOf[T] & { id?: string }>(row, table);
+  if ((record.id ?? ONLY_ROW) !== row.id) throw new BadRowError(table);
+  return record;
+}
 
-/** Checked on the way out too, so that nothing is written that could not be read back. */
+export function decodeEntry(row: EntryRow): Entry {
+  const entry = decode<Entry>(row, 'history');
+  if (entry.seq !== row.seq) throw new BadRowError('history');
+  return entry;
+}
+
+/** Nothing is written that does not pass its schema. */
 export function encodeRecord<T extends Table>(table: T, id: string, record: RecordOf[T]): RecordRow {
-  return { table, id, json: JSON.stringify(SCHEMAS[table].parse(record)) };
+  return { table, id, ...checked(SCHEMAS[table].parse(record)) };
 }
 
 export const encodeEntry = (entry: Entry): EntryRow => checkedEntryRow(entrySchema.parse(entry));
@@ -66,5 +82,5 @@ export const encodeEntry = (entry: Entry): EntryRow => checkedEntryRow(entrySche
 /** For an entry that has just been through its schema. */
 export function checkedEntryRow(entry: Entry): EntryRow {
   const { seq, kind, occurrence } = entry;
-  return { seq, kind, occurrenceKey: occurrence ? keyOf(occurrence) : null, json: JSON.stringify(entry) };
+  return { seq, kind, occurrenceKey: occurrence ? keyOf(occurrence) : null, ...checked(entry) };
 }

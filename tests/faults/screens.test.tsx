@@ -1,6 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
 
 import { pickFile } from '@/device/pick-file';
 import { shareFile } from '@/device/share-file';
@@ -23,9 +24,6 @@ jest.mock('@/screens/home/figure-card', () => {
 });
 jest.mock('@/device/device-cipher', () => ({
   deviceCipher: jest.requireActual('../../tools/node-cipher').nodeCipher,
-}));
-jest.mock('@/screens/backup/lazy-sheets', () => ({
-  loadSheets: async () => jest.requireActual('@/screens/backup/backup-sheets'),
 }));
 jest.mock('@/device/pick-file');
 jest.mock('@/device/share-file');
@@ -144,6 +142,16 @@ test('a damaged file is exported as it is, and the last good copy brings the fig
   await figureIs('$810.00');
 });
 
+test('damaged history is left out when the user keeps what can be read', async () => {
+  const phone = await usedDevice({ ...OTHER, steps: [{ do: 'spend', amount: 100 }] });
+  await phone.sql(`UPDATE entries SET json = '{' WHERE kind = 'spent'`);
+  await launch(null);
+  await tap(/Keep what can be read/);
+  await shows(/Some damaged history is left out/);
+  await tap('Keep this');
+  await figureIs('$809.00');
+});
+
 test('data of a newer version is not offered for replacing', async () => {
   await (await usedDevice()).sql('PRAGMA user_version = 2');
   await launch(null);
@@ -161,6 +169,23 @@ test('a clock set back is named, and so is an old backup', async () => {
   renderRouter('src/app');
   await shows('No backup yet');
   expect(screen.queryByText(/This device says/)).toBeNull();
+});
+
+test('what the recovery screen shows to the owner is covered once they leave', async () => {
+  const listeners = [];
+  const listening = jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+    listeners.push(listener);
+    return { remove: () => void listeners.splice(listeners.indexOf(listener), 1) };
+  });
+  await (await usedDevice(OTHER)).sql(`UPDATE records SET json = '{'`);
+  await launch(null);
+  await tap(/Restore the last good copy/);
+  await screen.findByTestId('restored-figure');
+  await act(async () => [...listeners].forEach((listener) => listener('background')));
+  expect(screen.getByTestId('lock-cover')).toBeOnTheScreen();
+  expect(screen.queryByText(/\$/)).toBeNull();
+  screen.unmount();
+  listening.mockImplementation(() => ({ remove() {} }));
 });
 
 test('a crash in one screen leaves the others usable', async () => {

@@ -8,7 +8,7 @@ import { onboard } from '@/store/commands/setup';
 import { saveFailureText } from '@/store/failure';
 import { troubleOf } from '@/store/trouble';
 
-import { device, householdOf, STORY, TODAY, usedDevice } from './device';
+import { backUp, device, householdOf, opened, STORY, TODAY, usedDevice } from './device';
 import { sqliteFile } from '../../tools/sqlite-file';
 import { live } from '../support/household';
 
@@ -67,7 +67,9 @@ describe('a full disk', () => {
   test.each(['', '-replaced'])('stops a restore when planner%s.db cannot grow', async (tight) => {
     const phone = await usedDevice();
     const before = await phone.stored();
-    const store = await phone.start({ wrap: (file, suffix) => (suffix === tight ? smallDisk().wrap(file) : file) });
+    const store = await phone.start({
+      wrap: (file, suffix) => (suffix === tight ? smallDisk().wrap(file) : file),
+    });
     const larger = await (await live(LONG_STORY)).store.archive();
     expect(await failureOf(store.restore(larger))).toMatch('storage is full');
     expect(await phone.stored()).toEqual(before);
@@ -113,7 +115,9 @@ async function expectRecovery(phone, before) {
   const store = await phone.start();
   expect(await meetsDamage(store)).toBe(true);
   expect(troubleIn(store)).toBe('damaged');
-  await expect(store.run(onboard({ balanceCents: 0, currency: 'USD' }))).rejects.toThrow('nothing was changed');
+  await expect(store.run(onboard({ balanceCents: 0, currency: 'USD' }))).rejects.toThrow(
+    'nothing was changed',
+  );
   await store.updateCopy();
   expect(damaged.equals((await store.raw()).contents)).toBe(true);
 
@@ -140,9 +144,16 @@ test.each([0x00, 0xa5])('each page in turn, filled with byte %i, is reported and
 
 test.each([
   ['half a bill', `UPDATE records SET json = substr(json, 1, 40) WHERE tbl = 'series'`],
-  ['a balance that is text', `UPDATE records SET json = json_set(json, '$.balanceCents', 'x') WHERE tbl = 'account'`],
+  [
+    'a balance that is text',
+    `UPDATE records SET json = json_set(json, '$.balanceCents', 'x') WHERE tbl = 'account'`,
+  ],
   ['a finished bill', `UPDATE records SET json = '{}' WHERE tbl = 'finished'`],
   ['a line of history', `UPDATE entries SET json = 'null' WHERE kind = 'paid'`],
+  ['one digit of a bill', `UPDATE records SET json = replace(json, ':30000', ':10000')`],
+  ['one digit of history', `UPDATE entries SET json = replace(json, ':725', ':726')`],
+  ['a bill that is gone', `DELETE FROM records WHERE json LIKE '%Rent%'`],
+  ['a bill under another id', `UPDATE records SET id = 'x' WHERE json LIKE '%Rent%'`],
   ['no settings', `DELETE FROM records WHERE tbl = 'settings'`],
   ['no history table', 'DROP TABLE entries'],
 ])('a bad row (%s) is reported and recovered, and the damaged file is kept', async (_, sql) => {
@@ -181,6 +192,71 @@ test('damaged history with nothing to restore still lets the user on to the figu
   await store.load();
   expect(await meetsDamage(store)).toBe(false);
   expect(await failureOf(store.run(spend(5)))).toBe('It was saved.');
+});
+
+describe('damaged history with no last good copy', () => {
+  async function damagedBy(damage) {
+    const phone = await usedDevice({ ...STORY, steps: [...STORY.steps, ...spending(150)] });
+    const first = await phone.start();
+    const whole = await first.archive();
+    await first.close();
+    rmSync(phone.path('-last-good'));
+    await damage(phone);
+    return { phone, whole };
+  }
+  const badLine = (phone) => phone.sql(`UPDATE entries SET json = '{' WHERE kind = 'paid'`);
+
+  test('is left out of a backup, which holds all the rest', async () => {
+    const { phone, whole } = await damagedBy(badLine);
+    const store = await phone.start();
+    await expect(store.archive()).rejects.toThrow('cannot be read');
+    await store.load();
+    const { household, entries } = await opened(await backUp(await store.archive()));
+    expect(entries).toEqual(whole.entries.filter(({ kind }) => kind !== 'paid'));
+    expect([household.account, household.series]).toEqual([whole.household.account, whole.household.series]);
+  });
+
+  test('costs little more than the damaged page, and the repaired data has a copy again', async () => {
+    const { phone, whole } = await damagedBy((it) => {
+      const bytes = readFileSync(it.path());
+      const start = Math.floor(bytes.lastIndexOf('"amountCents":80,') / PAGE) * PAGE;
+      writeFileSync(it.path(), bytes.fill(0, start, start + PAGE));
+    });
+    const store = await phone.start();
+    expect(await meetsDamage(store)).toBe(true);
+    const kept = await store.archive();
+    expect(kept).toMatchObject({ hasGaps: true, household: whole.household });
+    expect(whole.entries).toEqual(expect.arrayContaining(kept.entries));
+    expect(whole.entries.length - kept.entries.length).toBeLessThan(40);
+
+    await store.restore(kept);
+    expect(await meetsDamage(store)).toBe(false);
+    await store.updateCopy();
+    expect(await phone.stored('-last-good')).toEqual(await phone.stored());
+  });
+
+  test('is not lost when the repair is cut short', async () => {
+    const { phone, whole } = await damagedBy(badLine);
+    const wrap = (file) => ({
+      ...file,
+      setAside: () => file.setAside().then(() => Promise.reject(new Error('Ended'))),
+    });
+    const store = await phone.start({ wrap });
+    await meetsDamage(store);
+    await expect(store.restore(await store.archive())).rejects.toThrow('Ended');
+    const next = await phone.start();
+    expect(troubleIn(next)).toBe('damaged');
+    await restoreLastGood(next);
+    expect(householdOf(next)).toEqual(whole.household);
+  });
+});
+
+test('missing data is not taken for a new install while its copy cannot be read', async () => {
+  const phone = await usedDevice();
+  rmSync(phone.path());
+  const wrap = (file, suffix) =>
+    suffix ? { ...file, open: () => Promise.reject(new Error('disk I/O error')) } : file;
+  expect((await phone.start({ wrap })).getState().status).toBe('failed');
 });
 
 test('data of a newer version is refused and left byte for byte', async () => {

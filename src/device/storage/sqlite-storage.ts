@@ -26,11 +26,13 @@ export interface SqlFile {
   remove(): Promise<void>;
 }
 
+const CHECKED = 'json TEXT NOT NULL, checksum INTEGER NOT NULL';
+
 const SCHEMA = `
   CREATE TABLE revision (value TEXT);
   INSERT INTO revision VALUES (NULL);
-  CREATE TABLE records (tbl TEXT NOT NULL, id TEXT NOT NULL, json TEXT NOT NULL, PRIMARY KEY (tbl, id));
-  CREATE TABLE entries (seq INTEGER PRIMARY KEY, kind TEXT NOT NULL, occurrenceKey TEXT, json TEXT NOT NULL);
+  CREATE TABLE records (tbl TEXT NOT NULL, id TEXT NOT NULL, ${CHECKED}, PRIMARY KEY (tbl, id));
+  CREATE TABLE entries (seq INTEGER PRIMARY KEY, kind TEXT NOT NULL, occurrenceKey TEXT, ${CHECKED});
   CREATE INDEX entries_by_kind ON entries (kind);
   CREATE INDEX entries_by_occurrence ON entries (occurrenceKey) WHERE occurrenceKey IS NOT NULL;
   PRAGMA user_version = ${FORMAT_VERSION};`;
@@ -53,7 +55,7 @@ async function insertAll(db: SqlDatabase, insert: string, rows: Parameters[]) {
   }
 }
 
-const SELECT_RECORDS = 'SELECT tbl AS "table", id, json FROM records';
+const SELECT_RECORDS = 'SELECT tbl AS "table", id, json, checksum FROM records';
 
 /** Calls must not overlap, as they share one connection. The store sends them one at a time. */
 export function sqliteStorage(file: SqlFile): Storage {
@@ -126,11 +128,17 @@ export function sqliteStorage(file: SqlFile): Storage {
         for (const { table, id } of changes.deleteRecords) {
           await db.runAsync('DELETE FROM records WHERE tbl = ? AND id = ?', [table, id]);
         }
-        const records = changes.putRecords.map(({ table, id, json }) => [table, id, json]);
+        const records = changes.putRecords.map((row) => [row.table, row.id, row.json, row.checksum]);
         await insertAll(db, 'INSERT OR REPLACE INTO records', records);
         for (const seq of changes.deleteEntries)
           await db.runAsync('DELETE FROM entries WHERE seq = ?', [seq]);
-        const entries = changes.putEntries.map((row) => [row.seq, row.kind, row.occurrenceKey, row.json]);
+        const entries = changes.putEntries.map((row) => [
+          row.seq,
+          row.kind,
+          row.occurrenceKey,
+          row.json,
+          row.checksum,
+        ]);
         await insertAll(db, 'INSERT INTO entries', entries);
         await db.runAsync('UPDATE revision SET value = ?', [revision.to]);
         return true;

@@ -10,25 +10,29 @@ export type Table = LiveTable | 'finished';
 
 export const DAMAGED_SUFFIX = '-damaged';
 
-export interface RecordRow {
+export interface Checked {
+  json: string;
+  /** Of `json`, as it was written. */
+  checksum: number;
+}
+
+export interface RecordRow extends Checked {
   table: Table;
   id: string;
-  json: string;
 }
 
 /** A line of history, with the two columns that it is looked up by. */
-export interface EntryRow {
+export interface EntryRow extends Checked {
   seq: number;
   kind: string;
   occurrenceKey: string | null;
-  json: string;
 }
 
 export interface Changes {
   /** Everything that was stored goes first. */
   replaceAll?: boolean;
   putRecords: RecordRow[];
-  deleteRecords: Omit<RecordRow, 'json'>[];
+  deleteRecords: Pick<RecordRow, 'table' | 'id'>[];
   putEntries: EntryRow[];
   deleteEntries: number[];
 }

@@ -66,6 +66,14 @@ function OwnBackups() {
             onPress={() => restoreCopy('lastGood')}
           />
         )}
+        {store.sawDamage && (
+          <Row
+            trailing
+            title="Keep what can be read"
+            detail="Leaves out only the damaged history"
+            onPress={() => restoreCopy('readable')}
+          />
+        )}
         {replaced && (
           <Row
             trailing

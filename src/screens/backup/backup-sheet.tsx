@@ -95,6 +95,7 @@ export function BackupSheet() {
   return (
     <Sheet title="Make a backup" dirty={keyIsMissing} footer={footer}>
       <Text color="muted">One file with your balance, bills, pay, history and settings.</Text>
+      {store.sawDamage && <Notice tone="warning" text="Some history is damaged, and will be left out." />}
       <Rows>
         <SwitchRow
           title="Encrypt it"

@@ -3,7 +3,7 @@ import type { PlannerStore } from '@/store/planner-store';
 
 import { BackupSheet } from './backup-sheet';
 import { RestoreSheet } from './restore-sheet';
-import { type CopyName, readCopy, readPicked } from './restore-source';
+import { type OwnSource, readCopy, readPicked } from './restore-source';
 
 export const sheetToBackUp = () => <BackupSheet />;
 
@@ -11,6 +11,6 @@ export const sheetForFile = (picked: PickedFile, key: string | undefined) => (
   <RestoreSheet source="backup" reading={readPicked(picked, key)} />
 );
 
-export const sheetForCopy = (store: PlannerStore, name: CopyName) => (
+export const sheetForCopy = (store: PlannerStore, name: OwnSource) => (
   <RestoreSheet source={name} reading={readCopy(store, name)} />
 );

@@ -24,6 +24,7 @@ import { useTask } from './use-task';
 const WORDS = {
   backup: { title: 'Restore this backup?', button: 'Restore', done: 'Backup restored.' },
   lastGood: { title: 'Restore the last good copy?', button: 'Restore', done: 'Last good copy restored.' },
+  readable: { title: 'Keep what can be read?', button: 'Keep this', done: 'Data repaired.' },
   replaced: { title: 'Undo the restore?', button: 'Go back to this', done: 'Restore undone.' },
 };
 
@@ -77,9 +78,9 @@ export function RestorePreview({ source, archive }: { source: Source; archive: A
   const { title, button, done } = WORDS[source];
 
   async function restore() {
-    if (source === 'replaced') await store.undoRestore(archive);
-    else if (source === 'lastGood') await store.restore(archive, { fromLastGood: true });
-    else await store.restore(onThisDevice(archive, current?.settings));
+    const here = onThisDevice(archive, current?.settings);
+    if (source === 'replaced') await store.undoRestore(here);
+    else await store.restore(here, { fromLastGood: source === 'lastGood' });
     close();
     await announce(done, state.status === 'empty');
   }
@@ -105,6 +106,12 @@ export function RestorePreview({ source, archive }: { source: Source; archive: A
       <FormatContext value={format}>
         <Holdings archive={archive} source={source} />
       </FormatContext>
+      {archive.hasGaps && (
+        <Notice
+          tone="warning"
+          text="Some damaged history is left out. The balance, bills and pay are whole."
+        />
+      )}
       {now && source === 'replaced' && (
         <Notice
           tone="warning"

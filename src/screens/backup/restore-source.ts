@@ -1,12 +1,15 @@
 import { deviceCipher } from '@/device/device-cipher';
 import type { PickedFile } from '@/device/picked-file';
-import { type Archive, archiveOf } from '@/store/archive';
+import type { Archive } from '@/store/archive';
 import { type BackupFile, BackupRefusal, openBackup, readBackup } from '@/store/backup/backup-file';
 import { Refusal } from '@/store/draft';
 import type { PlannerStore } from '@/store/planner-store';
+import { salvage } from '@/store/salvage';
 
-export type CopyName = 'lastGood' | 'replaced';
-export type Source = 'backup' | CopyName;
+type CopyName = 'lastGood' | 'replaced';
+/** `readable` is the data in use, without its damaged history. */
+export type OwnSource = CopyName | 'readable';
+export type Source = 'backup' | OwnSource;
 
 /** A `file` still needs its key. */
 export type Reading = { archive: Archive } | { file: BackupFile } | { error: unknown };
@@ -22,11 +25,15 @@ export async function readPicked(picked: PickedFile, key: string | undefined): P
   }
 }
 
-export async function readCopy(store: PlannerStore, name: CopyName): Promise<Reading> {
+export async function readCopy(store: PlannerStore, name: OwnSource): Promise<Reading> {
   try {
-    const contents = await store.readCopy(name, (copy) => copy.dump());
-    if (!contents?.revision) throw new Refusal('This copy is no longer there.');
-    return { archive: await archiveOf(contents) };
+    if (name === 'readable') return { archive: await store.archive() };
+    const archive = await store.readCopy(name, async (copy) => {
+      if ((await copy.load()).rows.length === 0) return null;
+      return salvage(copy);
+    });
+    if (!archive) throw new Refusal('This copy is no longer there.');
+    return { archive };
   } catch (error) {
     return { error };
   }

@@ -3,8 +3,10 @@ import { useToast } from '@/components/toast';
 import { pickFile } from '@/device/pick-file';
 import { useSession } from '@/store/session';
 
-import { loadSheets } from './lazy-sheets';
-import type { CopyName } from './restore-source';
+import type { OwnSource } from './restore-source';
+
+/** Loaded when first used, to keep cryptography out of start-up. */
+const loadSheets = () => import('./backup-sheets');
 
 export function useBackupSheets() {
   const { store, state } = useSession();
@@ -22,7 +24,7 @@ export function useBackupSheets() {
   return {
     backUp: () => report(loadSheets().then(({ sheetToBackUp }) => show(sheetToBackUp()))),
     restoreFile: () => report(restoreFile()),
-    restoreCopy: (name: CopyName) =>
+    restoreCopy: (name: OwnSource) =>
       report(loadSheets().then(({ sheetForCopy }) => show(sheetForCopy(store, name)))),
   };
 }

@@ -11,8 +11,13 @@ const PROMPT = 'Unlock Safe Spending';
 
 /** Locks at the start and whenever the app leaves the screen. What is under it stays, typed text too. */
 export function AppLock({ children }: { children: ReactNode }) {
-  const { state, isSample } = useSession();
-  const isOn = CAN_LOCK && !isSample && state.status === 'ready' && state.household.settings.appLock;
+  const { store, state, isSample } = useSession();
+  // Data that cannot be read cannot say, so the last answer stands.
+  const [wanted, setWanted] = useState(false);
+  const stored =
+    state.status === 'failed' ? wanted : state.status === 'ready' && state.household.settings.appLock;
+  if (stored !== wanted) setWanted(stored);
+  const isOn = CAN_LOCK && !isSample && stored;
   const [unlocked, setUnlocked] = useState(false);
   const [appState, setAppState] = useState(AppState.currentState);
   const asking = useRef<Promise<boolean> | null>(null);
@@ -21,16 +26,21 @@ export function AppLock({ children }: { children: ReactNode }) {
   const isLocked = isOn && !unlocked;
   const isAway = appState === 'background' || appState === 'inactive';
 
-  const unlock = useCallback((prompt: string) => {
-    asked.current = true;
-    return (asking.current ??= confirmOwner(prompt)
-      .catch(() => false)
-      .then((confirmed) => {
-        asking.current = null;
-        if (confirmed) setUnlocked(true);
-        return confirmed;
-      }));
-  }, []);
+  const unlock = useCallback(
+    (prompt: string) => {
+      asked.current = true;
+      return (asking.current ??= confirmOwner(prompt)
+        .catch(() => false)
+        .then((confirmed) => {
+          asking.current = null;
+          if (confirmed) setUnlocked(true);
+          // What the recovery screen goes on to show is for the owner too.
+          if (confirmed && store.getState().status === 'failed') setWanted(true);
+          return confirmed;
+        }));
+    },
+    [store],
+  );
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (next) => {

@@ -72,6 +72,14 @@ export function Recovery({ error, unsaved }: { error: unknown; unsaved?: boolean
             onPress={asOwner(() => restoreCopy('lastGood'))}
           />
         )}
+        {trouble === 'damaged' && store.sawDamage && !isMissing && (
+          <Row
+            trailing
+            title="Keep what can be read"
+            detail="Leaves out only the damaged history"
+            onPress={asOwner(() => restoreCopy('readable'))}
+          />
+        )}
         {mayReplace && (
           <Row
             trailing

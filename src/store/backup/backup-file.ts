@@ -15,8 +15,9 @@ import {
 } from '@/domain/records';
 import { slotFrom } from '@/domain/series/rule';
 
-import { type Archive, checkedArchive, mapInSlices } from '../archive';
+import { type Archive, checkedArchive } from '../archive';
 import { Refusal } from '../draft';
+import { mapInSlices } from '../slices';
 
 export const MAX_BACKUP_MB = 100;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1_000_000;

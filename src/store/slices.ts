@@ -1,0 +1,13 @@
+/** Few enough rows to read, check or write between two frames. */
+export const ROWS_PER_SLICE = 100;
+const MAPPED_AT_ONCE = 1000;
+
+/** Lets taps and frames through. */
+export const pause = () => new Promise<void>((resume) => setTimeout(resume));
+
+/** Maps history in slices, so that ten years of it do not freeze the screen. */
+export async function mapInSlices<From, To>(list: readonly From[], map: (item: From) => To): Promise<To[]> {
+  const mapped: To[] = [];
+  for (const item of list) if (mapped.push(map(item)) % MAPPED_AT_ONCE === 0) await pause();
+  return mapped;
+}
