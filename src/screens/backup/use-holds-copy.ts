@@ -13,8 +13,8 @@ const exists = (copy: Storage) =>
 
 /** Whether there is such a copy. Undefined until that is known. */
 export function useHoldsCopy(name: keyof Copies): boolean | undefined {
-  const { store } = useSession();
-  const { status } = store.getState();
+  const { store, state } = useSession();
+  const { status } = state;
   const { restores } = store;
   const [held, setHeld] = useState<boolean>();
   useEffect(() => {
