@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import type { Cents } from '@/domain/money/money-format';
 
 import { Amount } from './amount';
@@ -19,10 +21,11 @@ export function BeforeAfter({ label, before, after }: Props) {
       <Text color="muted" style={{ flexShrink: 1 }}>
         {label}
       </Text>
-      <Text color="muted">
-        {after !== undefined && `${format.money(before)} → `}
+      {/* Two texts, as one would break between a minus sign and its amount. */}
+      <View style={{ flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 }}>
+        {after !== undefined && <Text color="muted">{`${format.money(before)} → `}</Text>}
         <Amount cents={after ?? before} />
-      </Text>
+      </View>
     </Line>
   );
 }

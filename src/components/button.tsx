@@ -18,7 +18,7 @@ interface Props {
   onPress: () => void;
   kind?: keyof typeof KINDS;
   glyph?: Glyph;
-  /** Shares a line with other buttons. */
+  /** Shares a line with one other button. If that line wraps, large text puts each on its own. */
   grow?: boolean;
   compact?: boolean;
   disabled?: boolean;
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.m,
   },
   full: { minHeight: 52, borderRadius: 16 },
-  grow: { flexGrow: 1, flexBasis: 120 },
+  grow: { flexGrow: 1, flexShrink: 1, minWidth: '47%', paddingHorizontal: space.s },
   label: { flexShrink: 1 },
   centered: { alignItems: 'center', justifyContent: 'center' },
   ring: { width: TARGET - 6, height: TARGET - 6, borderRadius: radius.round, borderWidth: 1.5 },

@@ -31,8 +31,9 @@ export function Notice({ tone, text, detail, children }: Props) {
   const backgroundColor = useColors()[ground];
   return (
     <Line
+      gap="s"
       role={tone === 'error' ? 'alert' : undefined}
-      style={{ backgroundColor, alignItems: 'flex-start', borderRadius: radius.m + 2, padding: space.m + 2 }}
+      style={{ backgroundColor, alignItems: 'flex-start', borderRadius: radius.m + 2, padding: space.m }}
     >
       <Icon glyph={glyph} color={ink} size={20} />
       <Column gap="xs" grow>

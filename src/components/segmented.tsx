@@ -13,6 +13,8 @@ export interface Choices<Value> {
 
 export function Segmented<Value>({ label, options, value, onChange }: Choices<Value>) {
   const colors = useColors();
+  // Equal shares, until large text needs more and the segments wrap.
+  const minWidth = `${Math.floor(100 / options.length)}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.well }]}>
       {options.map((option) => {
@@ -23,7 +25,11 @@ export function Segmented<Value>({ label, options, value, onChange }: Choices<Va
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, { borderColor: colors.well }, chosen && { backgroundColor: colors.card }]}
+            style={[
+              styles.segment,
+              { minWidth, borderColor: colors.well },
+              chosen && { backgroundColor: colors.card },
+            ]}
           >
             <Text variant={chosen ? 'label' : 'small'} color={chosen ? 'text' : 'muted'} center>
               {option.label}
@@ -36,9 +42,9 @@ export function Segmented<Value>({ label, options, value, onChange }: Choices<Va
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radius.m },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.m },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'center',
     borderWidth: 3,
     borderRadius: radius.m,

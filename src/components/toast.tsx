@@ -31,8 +31,9 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!toast) return;
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.text);
+    // iOS has no live regions. Queued, it does not cut off the news of a changed figure.
+    if (Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibilityWithOptions(toast.text, { queue: true });
     if (toast.isError) return;
     const timer = setTimeout(() => setToast(null), SHOWN_MS);
     return () => clearTimeout(timer);
@@ -44,26 +45,29 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       <View role="status" aria-live="polite" style={[styles.layer, { bottom: bottom + LIFT }]}>
         {toast && (
           <Line
+            wrap
             gap="xs"
             style={[column, styles.toast, { backgroundColor: colors[toast.isError ? 'negative' : 'text'] }]}
           >
             <Text variant="small" color="background" style={styles.text}>
               {toast.text}
             </Text>
-            {toast.action && (
-              <Touchable
-                style={styles.action}
-                onPress={() => {
-                  setToast(null);
-                  toast.action?.onPress();
-                }}
-              >
-                <Text variant="strong" color="background">
-                  {toast.action.label}
-                </Text>
-              </Touchable>
-            )}
-            <IconButton label="Dismiss" glyph={X} color="background" onPress={() => setToast(null)} />
+            <Line gap="xs">
+              {toast.action && (
+                <Touchable
+                  style={styles.action}
+                  onPress={() => {
+                    setToast(null);
+                    toast.action?.onPress();
+                  }}
+                >
+                  <Text variant="strong" color="background">
+                    {toast.action.label}
+                  </Text>
+                </Touchable>
+              )}
+              <IconButton label="Dismiss" glyph={X} color="background" onPress={() => setToast(null)} />
+            </Line>
           </Line>
         )}
       </View>
@@ -73,7 +77,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', left: space.l, right: space.l, pointerEvents: 'box-none' },
-  toast: { borderRadius: radius.m, paddingLeft: space.l, padding: space.xs },
-  text: { flex: 1, paddingVertical: space.s },
+  toast: { justifyContent: 'flex-end', borderRadius: radius.m, paddingLeft: space.l, padding: space.xs },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: space.s },
   action: { justifyContent: 'center', paddingHorizontal: space.s },
 });
