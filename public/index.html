@@ -52,6 +52,14 @@
       #root {
         display: flex;
       }
+      /* Drawn inside the control, where a card's edge cannot cut it off. */
+      :focus-visible {
+        outline-offset: -2px;
+      }
+      /* A tab that is not shown stays in the page, where the keyboard would still reach it. */
+      [aria-hidden='true'] [role='main'] {
+        visibility: hidden;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0e1512;
