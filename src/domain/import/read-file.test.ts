@@ -239,3 +239,8 @@ test('no file crashes the reader, and whatever it proposes can be stored', () =>
     { numRuns: 300 },
   );
 });
+
+test('tabs inside the cells of every row are not the delimiter', () => {
+  const rows = ['13', '14', '15', '16'].map((date) => `\t0,${date}/11/2026,-10.00,OAK HOMES\tREF 1 DDR`);
+  expect(printed(['Number,Date,Amount,Memo', ...rows])).toMatchObject({ rows: 4, sumCents: -4000 });
+});

@@ -76,9 +76,13 @@ export function readDateOrSerial(cell: string): DateCell | null {
     : readDateCell(cell);
 }
 
-function inWords(day: Day): string {
+/** "15/01" or "15 Jan" as a whole date. */
+export const withYear = (cell: string, year: number) =>
+  cell.replace(/\.$/, '') + (/[-/.]/.exec(cell)?.[0] ?? ' ') + year;
+
+function inWords(day: Day, hasYear: boolean): string {
   const { year, month, date } = civil(day);
-  return `${date} ${MONTH_NAMES[month - 1]} ${year}`;
+  return `${date} ${MONTH_NAMES[month - 1]}${hasYear ? ` ${year}` : ''}`;
 }
 
 type Order = keyof DateCell;
@@ -92,6 +96,8 @@ export function readDateColumn(
   cells: readonly string[],
   { format, answers }: ReadOptions,
   isLikely: ((days: Day[]) => boolean)[] = [],
+  /** Where a year was added to the cells, the question shows them without it. */
+  asWritten = (cell: string) => cell,
 ): { dayIn: (cell: string) => Day | null; question: Question | null } {
   const read = remembering(readDateOrSerial);
   const texts = [...new Set(cells)].filter(read);
@@ -113,11 +119,11 @@ export function readDateColumn(
     const { dmy = null, mdy = null } = read(text) ?? {};
     if (dmy === null || mdy === null || dmy === mdy) continue;
     const choices: Question['choices'] = [
-      { label: inWords(dmy), answers: { dayOrder: 'dmy' } },
-      { label: inWords(mdy), answers: { dayOrder: 'mdy' } },
+      { label: inWords(dmy, asWritten(text) === text), answers: { dayOrder: 'dmy' } },
+      { label: inWords(mdy, asWritten(text) === text), answers: { dayOrder: 'mdy' } },
     ];
     if (order === 'mdy') choices.reverse();
-    return { dayIn, question: { text: `Which day is ${quoted(text)} in this file?`, choices } };
+    return { dayIn, question: { text: `Which day is ${quoted(asWritten(text))} in this file?`, choices } };
   }
   return { dayIn, question: null };
 }

@@ -30,13 +30,16 @@ function splitter(delimiter: string): Split {
 
 /** The delimiter that gives the most lines the same width. Papa's own guess is thrown by title rows. */
 function delimiterOf(lines: string[]): string {
+  // Descriptions may hold tabs or semicolons on every row, but the headings above them do not.
+  const header = lines.find((line) => !/\d/.test(line) && /(?:[^\t;|,]+[\t;|,]){2}/.test(line.slice(0, 200)));
+  const isInHeader = (delimiter: string) => header?.includes(delimiter) ?? true;
   const score = (delimiter: string) => {
     const split = splitter(delimiter);
     const widths = lines.map((line) => split(line).cells.length).filter((width) => width > 1);
     const usual = commonest(widths) ?? 0;
     // Decimal commas split lines evenly too, so a comma has to win clearly.
     const weight = (usual > 2 ? 1 : 0.3) * (delimiter === ',' ? 0.6 : 1);
-    return count(widths, (width) => width >= usual) * weight;
+    return count(widths, (width) => width >= usual) * weight * (isInHeader(delimiter) ? 1 : 0.3);
   };
   return best(DELIMITERS, score) ?? ',';
 }

@@ -1,4 +1,4 @@
-import { readDatesOfMonth, readRepeatCell } from './repeat-cell';
+import { readDatesOfMonth, readRepeatCell, repeatInHeading } from './repeat-cell';
 import type { Day } from '../../calendar/day';
 import { isAmountCell } from '../cells/amount-cell';
 import { readDateCell } from '../cells/date-cell';
@@ -23,7 +23,7 @@ const HEADINGS = {
   repeat:
     /^repeat|frequen|^freq$|recurr|how often|interval|cycle|^period$|^schedule$|turnus|rhythmus|frecuencia/,
   amount:
-    /amount|\bamt\b|\bcost|price|^(?:monthly |min\w* )?payment$|^monthly$|per month|^(?:value|total|sum)$|betrag|montant|importe|bedrag/,
+    /amount|\bamt\b|\bcost|price|^(?:monthly |min\w* )?payment$|^(?:month|week|fortnight|year|annual)ly$|per (?:month|week|year)|^(?:value|total|sum)$|betrag|montant|importe|bedrag/,
   date: /\bdue\b|\bdate\b|\bday\b|^next|^when$|fallig|datum|echeance|fecha|vencimiento/,
   name: /^(?:bill|biller|name|payee|expense|item|description|company|service|subscription|vendor|creditor|provider|outgoing|what|title|bezeichnung|nom|nombre|naam)s?\b|name$/,
 };
@@ -33,6 +33,8 @@ export type Field = keyof typeof HEADINGS;
 export interface ListLayout {
   columns: Partial<Record<Field, number>>;
   body: TableRow[];
+  /** What the heading of the amounts says, for rows that name no repeat. */
+  usualRepeat?: string;
   /** Its headings or values leave no doubt that it is not a statement. */
   isSurelyList: boolean;
 }
@@ -41,6 +43,11 @@ const ROWS_TO_JUDGE = 60;
 const WIDEST = 100;
 const ONLY_IN_LISTS =
   /\bdue\b|^(?:bill|biller|expense|subscription|creditor|outgoing)s?(?: name)?$|^day(?: of (?:the )?month)?$|^next\b|fallig|echeance/;
+
+function rankOfAmount(heading = ''): number {
+  if (/\b(?:year|annual|total|owed|owing|outstanding|original|remaining|paid)/.test(heading)) return 0;
+  return repeatInHeading(heading) ? 1 : 2;
+}
 
 function byHeadings(rows: TableRow[]): ListLayout | undefined {
   for (const [index, { cells }] of rows.slice(0, ROWS_TO_JUDGE).entries()) {
@@ -54,7 +61,10 @@ function byHeadings(rows: TableRow[]): ListLayout | undefined {
         columns.record === undefined &&
         /\bdue\b/.test(heading) &&
         !/\bdue\b/.test(headings[columns.date ?? -1] ?? '');
-      if (field && (columns[field] === undefined || outranks)) columns[field] = column;
+      // Beside what is paid each time, a sheet often works out what that comes to in a year.
+      const isPaid =
+        field === 'amount' && rankOfAmount(heading) > rankOfAmount(headings[columns.amount ?? -1]);
+      if (field && (columns[field] === undefined || outranks || isPaid)) columns[field] = column;
     });
     if (columns.amount === undefined) continue;
     if (columns.date === undefined && columns.name === undefined) continue;
@@ -82,7 +92,7 @@ function byHeadings(rows: TableRow[]): ListLayout | undefined {
           (hasNoDates && (columns.date === undefined || hasDaysOfMonth)) ||
           (headings.some((it) => ONLY_IN_LISTS.test(it)) &&
             (!isBankLike || /\bdue\b/.test(headings[columns.date ?? -1] ?? '')))));
-    return { columns, body, isSurelyList };
+    return { columns, body, isSurelyList, usualRepeat: repeatInHeading(headings[columns.amount] ?? '') };
   }
   return undefined;
 }

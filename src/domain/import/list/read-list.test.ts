@@ -85,3 +85,18 @@ test('every repeat reads back from its description', () => {
     { numRuns: 500 },
   );
 });
+
+test.each([
+  [['Name,Annual cost,Monthly cost,Due', 'Car,1200,100,20th'], 'bill Car 10000 Monthly 2027-01-20'],
+  [['Name,Total amount owed,Payment,Due', 'Car,9000,100,20th'], 'bill Car 10000 Monthly 2027-01-20'],
+  [['Name,Monthly cost,Cost,Due,Repeat', 'Car,100,1200,20 Jan,Yearly'], 'bill Car 120000 Yearly 2027-01-20'],
+  [['Name,Weekly amount,Due', 'Car,100,2027-01-08'], 'bill Car 10000 Weekly 2027-01-08'],
+  [['Name,Cost per year,Due', 'Car,100,2027-01-08'], 'bill Car 10000 Yearly 2027-01-08'],
+  [['Name,Amount,Due', 'Car,$100/week,Friday'], 'bill Car 10000 Weekly 2027-01-08'],
+  [['Name,Amount,Due', 'Car,100 per quarter,8 Jan'], 'bill Car 10000 Every 3 months 2027-01-08'],
+  [['Name,Amount,Due', 'Car,~$100,20th'], 'bill Car 10000 Monthly 2027-01-20'],
+])('an amount keeps its own period: %j', (lines, bill) => expect(bills(lines)).toEqual([bill]));
+
+test('a weekday alone does not say which week a fortnightly bill falls in', () => {
+  expect(read(['Name,Amount,Due,Repeat', 'Gym,12,Fri,Fortnightly']).problems[0].text).toMatch('whole date');
+});

@@ -1,5 +1,6 @@
 import type { Field, ListLayout } from './list-columns';
-import { dayFrom, RowProblem, type RowReader, ruleOf, wholeNumberFrom, withYear } from './row-rule';
+import { splitAmount } from './repeat-cell';
+import { dayFrom, RowProblem, type RowReader, ruleOf, wholeNumberFrom } from './row-rule';
 import { civil } from '../../calendar/day';
 import type { Reading } from '../../input';
 import { readName, readNote } from '../../input';
@@ -7,7 +8,7 @@ import type { Cents } from '../../money/money-format';
 import { MAX_LEAD_DAYS, type Rule } from '../../records';
 import { repeatLength } from '../../series/rule';
 import { type DecimalMark, decimalMarkOf, readAmountCell } from '../cells/amount-cell';
-import { readDateColumn } from '../cells/date-cell';
+import { readDateColumn, withYear } from '../cells/date-cell';
 import { exactly, fold } from '../cells/fold';
 import { cellAt } from '../cells/table';
 import { sample } from '../collections';
@@ -67,7 +68,7 @@ function broughtUpToDate(rule: Rule, { format: { today }, holidays }: ReadOption
 }
 
 export function* readList(
-  { columns, body }: ListLayout,
+  { columns, body, usualRepeat = '' }: ListLayout,
   options: ReadOptions,
   shares: [number, number],
 ): Work<BillList> {
@@ -146,7 +147,9 @@ export function* readList(
     body,
     shares,
     (row) => {
-      const cell = (field: Field) => cellAt(row, columns[field]);
+      const { amount, repeat = usualRepeat } = splitAmount(cellAt(row, columns.amount));
+      const cell = (field: Field) =>
+        field === 'amount' ? amount : cellAt(row, columns[field]) || (field === 'repeat' ? repeat : '');
       try {
         readRow({ cell, dayIn: dates.dayIn, today });
       } catch (error) {

@@ -55,6 +55,26 @@ export function readDatesOfMonth(cell: string): number[] {
   return isList && dates.every((date) => Number.isInteger(date) && date >= 1 && date <= 31) ? dates : [];
 }
 
+/** "Fri" or "every Friday", from 0 for Sunday. */
+export function readWeekday(cell: string): number | undefined {
+  const day = /^(?:(?:every|on) )?([a-z]{3})(?:s|rs?|[a-z]{0,3}days?)?$/.exec(fold(cell))?.[1];
+  return day && WEEKDAYS.includes(day) ? WEEKDAYS.indexOf(day) : undefined;
+}
+
+/** The repeat that a heading such as "Weekly cost" or "Amount per year" gives its column. */
+export function repeatInHeading(heading: string): string | undefined {
+  return fold(heading).match(
+    /\b(?:(?:bi|semi|half|\d+|two|four) ?)?(?:week|fortnight|month|quarter|year|annual)(?:ly)?\b/,
+  )?.[0];
+}
+
+/** Parts "about £5/week" into the amount and the repeat. */
+export function splitAmount(cell: string): { amount: string; repeat?: string } {
+  const amount = cell.replace(/^(?:[~≈]|approx\.?|about|around|est\.?)\s*/i, '');
+  const [, figure, repeat] = /^([^/]{0,20}\d) ?\/? ?([a-z][a-z ]{1,20})$/i.exec(amount) ?? [];
+  return figure && repeat && readRepeatCell(repeat) ? { amount: figure, repeat } : { amount };
+}
+
 /** Reads what `describeRepeat` writes, and what people type. Null is once, and undefined is unreadable. */
 export function readRepeatCell(cell: string): Repeat | null | undefined {
   const text = fold(cell);

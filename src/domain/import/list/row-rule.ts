@@ -1,9 +1,9 @@
 import type { Field } from './list-columns';
-import { readDatesOfMonth, readRepeatCell } from './repeat-cell';
-import { civil, clampedDay, type Day, toIso } from '../../calendar/day';
+import { readDatesOfMonth, readRepeatCell, readWeekday } from './repeat-cell';
+import { civil, clampedDay, type Day, toIso, weekday } from '../../calendar/day';
 import { readDay } from '../../input';
 import { MAX_COUNT, type Repeat, type Rule } from '../../records';
-import { monthOf } from '../cells/date-cell';
+import { monthOf, withYear } from '../cells/date-cell';
 import { fold } from '../cells/fold';
 import { quoted } from '../reading';
 import { ruleFromDay } from '../rule-from';
@@ -18,10 +18,6 @@ export interface RowReader {
 }
 
 const MONTHLY: Repeat = { every: 1, unit: 'month' };
-
-/** "15/01" or "15 Jan" as a whole date. */
-export const withYear = (cell: string, year: number) =>
-  cell.replace(/\.$/, '') + (/[-/.]/.exec(cell)?.[0] ?? ' ') + year;
 
 export function dayFrom({ dayIn, today }: RowReader, cell: string): Day {
   const day = dayIn(cell);
@@ -38,10 +34,18 @@ export function wholeNumberFrom(cell: string, least: number, most: number): numb
   throw new RowProblem(`${quoted(cell)} is not a number from ${least} to ${most}.`);
 }
 
+const needsWholeDate = (cell: string) =>
+  new RowProblem(`With this repeat it needs a whole date, not only ${quoted(cell)}.`);
+
 /** The first date and the repeat, from a whole date, a day and month, or only a day of the month. */
 function startOf(row: RowReader, repeat: Repeat | null): Pick<Rule, 'first' | 'repeat'> {
   const cell = row.cell('date');
   const { year, month } = civil(row.today);
+  const dayOfWeek = readWeekday(cell);
+  if (dayOfWeek !== undefined) {
+    if (repeat?.unit !== 'week' || repeat.every > 1) throw needsWholeDate(cell);
+    return { first: row.today + ((dayOfWeek - weekday(row.today) + 7) % 7), repeat };
+  }
   const dates = readDatesOfMonth(cell);
   if (dates.length === 0) {
     // Without a year, "15 Jan" is the next one, unless it has only just passed.
@@ -49,9 +53,7 @@ function startOf(row: RowReader, repeat: Repeat | null): Pick<Rule, 'first' | 'r
     const first = days.find((day) => day !== null && day > row.today - 31);
     return { first: row.dayIn(cell) === null && first ? first : dayFrom(row, cell), repeat };
   }
-  if (repeat && (repeat.unit !== 'month' || repeat.every > 1)) {
-    throw new RowProblem(`With this repeat it needs a whole date, not only ${quoted(cell)}.`);
-  }
+  if (repeat && (repeat.unit !== 'month' || repeat.every > 1)) throw needsWholeDate(cell);
   const first = clampedDay(year, month - 1, Math.min(...dates));
   const rule = ruleFromDay(
     { first, repeat: { ...MONTHLY, on: repeat?.on ?? { dates } }, shift: 'none' },

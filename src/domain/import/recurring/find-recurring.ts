@@ -1,4 +1,4 @@
-import { type Fit, fitSchedule } from './fit-schedule';
+import { type Fit, type FitSchedule, scheduleFitter } from './fit-schedule';
 import { amountOf, isConvincing, isSteady, mayBePay, says, type Selection } from './judge';
 import { payeeNamer } from './payee-name';
 import { splitByDayOfMonth } from './split-payments';
@@ -31,14 +31,15 @@ interface Search {
   end: Day;
   holidays: HolidayRegion | null;
   nameOf: (payment: Transaction) => string;
+  fitSchedule: FitSchedule;
 }
 
 function convincingFit(
   payments: Transaction[],
   selection: Selection,
-  { kind, holidays }: Search,
+  { kind, fitSchedule }: Search,
 ): Fit | undefined {
-  const fit = payments.length < 2 ? undefined : fitSchedule(payments, kind, holidays);
+  const fit = payments.length < 2 ? undefined : fitSchedule(payments, kind);
   return fit && isConvincing(fit, payments.length, kind, selection) ? fit : undefined;
 }
 
@@ -227,13 +228,20 @@ export function* findRecurring(
   const nameOf = (payment: Transaction) => names.get(payment) ?? '';
   const firstWord = remembering((name) => fold(name).split(' ', 1).join());
 
+  const fitSchedule = scheduleFitter(holidays, end);
   const proposals: Proposal[] = [];
   const families = groupBy(relevant, (it) => (it.cents > 0 ? '+' : '-') + firstWord(nameOf(it)));
   yield* visit(
     families,
     [middle, to],
     (family) => {
-      const search: Search = { kind: (family[0]?.cents ?? 0) > 0 ? 'income' : 'bill', end, holidays, nameOf };
+      const search: Search = {
+        kind: (family[0]?.cents ?? 0) > 0 ? 'income' : 'bill',
+        end,
+        holidays,
+        nameOf,
+        fitSchedule,
+      };
       if (isCard && search.kind === 'income') return;
       proposals.push(...fitsOfFamily(family, search).flatMap((fit) => propose(fit, search)));
     },

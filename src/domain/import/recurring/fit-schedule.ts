@@ -2,7 +2,7 @@ import { civil, type Day, dayOf, weekday } from '../../calendar/day';
 import type { HolidayRegion } from '../../calendar/working-days';
 import type { Repeat, Rule, Series } from '../../records';
 import { ruleDates } from '../../series/rule';
-import { best, commonest, count } from '../collections';
+import { commonest, count } from '../collections';
 import type { Transaction } from '../statement/statement';
 
 /** A rule, and the payments that fall on its dates. */
@@ -19,6 +19,8 @@ export interface Fit {
   missed: number;
   score: number;
 }
+
+type Candidate = Pick<Fit['rule'], 'first' | 'repeat'>;
 
 interface Cadence {
   period: number;
@@ -53,8 +55,9 @@ const CADENCES: Cadence[] = [
   { period: 365.25, slack: 10, repeat: { every: 1, unit: 'year' } },
 ];
 const SHIFTS: Rule['shift'][] = ['none', 'later', 'earlier'];
-/** A weekend with a holiday moves a date by up to this many days. */
-const SHIFT_REACH = 3;
+/** A weekend moves a date by up to this many days. */
+const SHIFT_REACH = 2;
+const WIDEST_SLACK = Math.max(...CADENCES.map(({ slack }) => slack));
 
 /** A cheap test that spares nearly every shop the search for a rule. */
 function isPlausible(days: Day[], { period, slack, twice }: Cadence): boolean {
@@ -70,20 +73,17 @@ function isPlausible(days: Day[], { period, slack, twice }: Cadence): boolean {
 /** The dates of the month that the payments fall on, then those that a shift could have moved there. */
 function datesOfMonth(days: Day[]): number[] {
   const seen = days.map((day) => civil(day).date);
-  const shifted = days.flatMap((day) =>
-    Array.from({ length: SHIFT_REACH * 2 + 1 }, (_, step) => day + step - SHIFT_REACH)
-      .filter((near) => weekday(near) % 6 === 0 && Math.abs(near - day) <= 2)
-      .map((near) => civil(near).date),
-  );
   const monthEnd = seen.some((date) => date >= 28) ? [31] : [];
-  return [...new Set([...monthEnd, commonest(seen) ?? 1, ...seen, ...shifted])];
+  const dates = new Set([...monthEnd, commonest(seen) ?? 1, ...seen]);
+  for (const day of days) {
+    for (let near = day - SHIFT_REACH; near <= day + SHIFT_REACH; near++)
+      if (weekday(near) % 6 === 0) dates.add(civil(near).date);
+  }
+  return [...dates];
 }
 
 /** Rules without a shift that start before the first payment. */
-function candidates(
-  days: Day[],
-  { repeat, period, twice }: Cadence,
-): Pick<Fit['rule'], 'first' | 'repeat'>[] {
+function candidates(days: Day[], { repeat, period, twice }: Cadence): Candidate[] {
   const [start = 0] = days;
   if (repeat.unit === 'week') {
     const phases = new Set(days.map((day) => (day - start) % period));
@@ -112,59 +112,84 @@ function candidates(
   return rules;
 }
 
+/** How well the payments fall on a rule's dates. It gives up as soon as it cannot reach `toBeat`. */
 function measure(
-  rule: Fit['rule'],
-  cadence: Cadence,
+  dates: Day[],
+  slack: number,
   all: Transaction[],
   kind: Series['kind'],
-  holidays: HolidayRegion | null,
-): Fit {
-  const { period, slack } = cadence;
-  const fit: Fit = { rule, period, payments: [], offsets: [], lastDate: 0, missed: 0, score: 0 };
+  toBeat: number,
+): Omit<Fit, 'rule' | 'period'> | undefined {
   const usualCents = all[all.length >> 1]?.cents ?? 0;
-  let [next, gap, cost] = [0, 0, 0];
-  for (const date of ruleDates(rule, holidays, { through: (all.at(-1)?.day ?? 0) + slack }).slice(1)) {
-    const near: Transaction[] = [];
-    for (let it = all[next]; it && it.day <= date + slack; it = all[++next])
-      if (it.day >= date - slack) near.push(it);
-    const payment = best(near, ({ day, cents }) => -Math.abs(day - date) - Math.abs(cents / usualCents - 1));
-    if (!payment) {
-      if (fit.payments.length > 0) gap++;
-      continue;
+  const [payments, offsets]: [Transaction[], number[]] = [[], []];
+  let next = 0;
+  let gap = 0;
+  let cost = 0;
+  let missed = 0;
+  let lastDate = 0;
+  for (let index = 0; index < dates.length && next < all.length; index++) {
+    const date = dates[index] ?? 0;
+    let payment: Transaction | undefined;
+    let nearest = Infinity;
+    for (let it = all[next]; it && it.day <= date + slack; it = all[++next]) {
+      const distance = Math.abs(it.day - date) + Math.abs(it.cents / usualCents - 1);
+      if (it.day < date - slack || distance >= nearest) continue;
+      payment = it;
+      nearest = distance;
     }
-    const offset = payment.day - date;
-    // A bill that comes before its date, or pay that comes after it, is the error that hurts.
-    const hurts = kind === 'bill' ? offset < 0 : offset > 0;
-    if (offset !== 0) cost += 0.08 + Math.abs(offset) * (hurts ? 0.1 : 0.05);
-    fit.payments.push(payment);
-    fit.offsets.push(offset);
-    fit.lastDate = date;
-    fit.missed += gap;
-    gap = 0;
+    if (payment) {
+      const offset = payment.day - date;
+      // A bill that comes before its date, or pay that comes after it, is the error that hurts.
+      const hurts = kind === 'bill' ? offset < 0 : offset > 0;
+      if (offset !== 0) cost += 0.08 + Math.abs(offset) * (hurts ? 0.1 : 0.05);
+      payments.push(payment);
+      offsets.push(offset);
+      lastDate = date;
+      missed += gap;
+      gap = 0;
+    } else if (payments.length > 0) gap++;
+    if (all.length - 2 * (next - payments.length) - missed * 0.6 - cost <= toBeat) return undefined;
   }
-  fit.score = 2 * fit.payments.length - all.length - fit.missed * 0.6 - cost;
-  return fit;
+  const score = 2 * payments.length - all.length - missed * 0.6 - cost;
+  return score > toBeat ? { payments, offsets, lastDate, missed, score } : undefined;
 }
 
 /** The rule that explains these payments best, if any is plausible. They are oldest first. */
-export function fitSchedule(
-  payments: Transaction[],
-  kind: Series['kind'],
-  holidays: HolidayRegion | null,
-): Fit | undefined {
-  const days = payments.map(({ day }) => day);
-  let top: Fit | undefined;
-  // Money that often moves at weekends is not shifted off them.
-  const shifts = count(days, (day) => weekday(day) % 6 === 0) > days.length / 4 ? SHIFTS.slice(0, 1) : SHIFTS;
-  for (const cadence of CADENCES.filter((it) => isPlausible(days, it))) {
-    const rules = candidates(days, cadence);
-    for (const shift of shifts) {
-      for (const rule of rules) {
-        const fit = measure({ ...rule, shift }, cadence, payments, kind, holidays);
-        if (fit.score === payments.length) return fit;
-        if (!top || fit.score > top.score + 1e-6) top = fit;
+export type FitSchedule = (payments: Transaction[], kind: Series['kind']) => Fit | undefined;
+
+/** For one file, whose last day is `end`. Its payees try the same rules, so their dates are worked out once. */
+export function scheduleFitter(holidays: HolidayRegion | null, end: Day): FitSchedule {
+  const known = new Map<string, Day[]>();
+  function datesOf({ first, repeat }: Candidate, period: number, shift: Rule['shift']): Day[] {
+    const { on } = repeat;
+    const key = `${first} ${period} ${shift} ${on && ('dates' in on ? on.dates : `${on.nth} ${on.weekday}`)}`;
+    let dates = known.get(key);
+    if (!dates) {
+      dates = ruleDates({ first, repeat, shift }, holidays, { through: end + WIDEST_SLACK }).slice(1);
+      known.set(key, dates);
+    }
+    return dates;
+  }
+
+  return (payments, kind) => {
+    const days = payments.map(({ day }) => day);
+    let top: Fit | undefined;
+    // Money that often moves at weekends is not shifted off them.
+    const shifts =
+      count(days, (day) => weekday(day) % 6 === 0) > days.length / 4 ? SHIFTS.slice(0, 1) : SHIFTS;
+    for (const cadence of CADENCES) {
+      if (!isPlausible(days, cadence)) continue;
+      const { period, slack } = cadence;
+      const rules = candidates(days, cadence);
+      for (const shift of shifts) {
+        for (const rule of rules) {
+          const toBeat = top ? top.score + 1e-6 : -Infinity;
+          const fit = measure(datesOf(rule, period, shift), slack, payments, kind, toBeat);
+          if (fit) top = { ...fit, rule: { ...rule, shift }, period };
+          if (fit?.score === payments.length) return top;
+        }
       }
     }
-  }
-  return top;
+    return top;
+  };
 }

@@ -20,12 +20,12 @@ const LEAD = new RegExp(
 const TAIL = exactly(
   'ref|reference|id|ppd|ccd|web|des|indn|conf|confirmation|mandate|acct|on|card|ach|dd|ddr|sto|bgc|bacs|fpi|fpo|entry|orig',
   'ltd|limited|inc|llc|llp|plc|corp|pty|gmbh|bv|sarl',
-  'autopay|auto|epay|billpay|pymt|pmt|payment|payments|debit|purchase|recurring|direct|dir|dirdep|monthly|value|www|https?',
+  'autopay|auto|epay|billpay|pymt|pmt|payment|payments|debit|purchase|recurring|direct|dir|dirdep|monthly|value|online|www|https?',
 );
 /** Pairs in which such a word is part of the name. */
 const IN_A_NAME = /^(?:credit card$|(?:auto|direct) (?:loan|ins|fin|lease))/;
 /** A number of two digits or more, or a code that mixes digits and capitals. */
-const REFERENCE = /\b[A-Z]{0,3}\d+[A-Z]*\d[A-Z\d]*|\b[A-Z]+\d[A-Z]+[A-Z\d]*|\d\d+/g;
+const REFERENCE = /\b(?:[A-Z]{0,3}\d+[A-Z]*\d|[A-Z]+\d[A-Z])[A-Z\d]*|\d\d+/g;
 /** What may be left at a name's end: half a phrase, a short legal form, or a state or country. */
 const LEFT_OVER = exactly(
   'and|of|the|for|co|ag|sa|sl|ab|com|us|usa|uk|gb|gbr|au|aus|ca|ny|tx|wa|fl|il|or|ga|nj|nsw|vic|qld|bc|',

@@ -1,5 +1,6 @@
 import { type CsvEntry, readCsvRows, UNDATED } from './csv-rows';
 import { findLayout, type Layout } from './layout';
+import { withYears } from './missing-years';
 import { closingRow, oldestFirst, runningSign } from './running-balance';
 import { settleSigns, showsCardRepaid } from './signs';
 import { type StatedBalance, statedBalance } from './stated-balance';
@@ -75,7 +76,8 @@ export function* readCsvStatement(
   shares: [number, number],
 ): Work<Statement> {
   const { today, style } = options.format;
-  const layout = findLayout(rows, style.decimalMark);
+  const whole = withYears(rows, options);
+  const layout = findLayout(whole.rows, style.decimalMark);
   const { body, preamble } = layout;
   const dates = readDateColumn(
     layout.dates.flatMap((column) => body.map((row) => cellAt(row, column))),
@@ -112,6 +114,6 @@ export function* readCsvStatement(
     isCard,
     currency: currencyOf(layout, [...currencies]),
     problems,
-    question: dates.question ?? signs.question,
+    question: whole.question ?? dates.question ?? signs.question,
   };
 }

@@ -110,7 +110,7 @@ export function findLayout(rows: TableRow[], regionalMark: DecimalMark): Layout 
 
   const columns = surveyColumns(header, body);
   const { headed, dated, numeric, worded, valuesOf } = columns;
-  if (dated.length === 0) throw new FileRefusal('No dates with a day, month and year were found.');
+  if (dated.length === 0) throw new FileRefusal('No column of dates was found.');
   const late = headed('lateDate');
   const dates = [
     ...new Set([...headed('date', 'postedDate'), ...dated.filter((it) => !late.includes(it)), ...late]),

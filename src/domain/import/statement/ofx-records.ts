@@ -25,6 +25,26 @@ function asStartTags(text: string): string {
   return text.replaceAll('</', '<_').replace(/<(?![A-Za-z_][\w.]* ?\/?>|[!?]|OFX )/g, '&lt;');
 }
 
+/** The tags of nearly every transaction, by a letter that is no tag in OFX. */
+const SHORT_TAGS = new Map([
+  ['S', 'STMTTRN'],
+  ['T', 'TRNTYPE'],
+  ['D', 'DTPOSTED'],
+  ['A', 'TRNAMT'],
+  ['N', 'NAME'],
+  ['M', 'MEMO'],
+]);
+/** A transaction's id, and end tags that the next start tag implies. */
+const NEEDLESS =
+  /<(?:FITID>[^<]*|\/(?:(?:TRNTYPE|DTPOSTED|TRNAMT|FITID|NAME|MEMO)>|STMTTRN>(?=\s*<STMTTRN>)))/g;
+
+/** Without a JIT the parser's time goes on the letters of tags, so it is given fewer of them. */
+function shortened(text: string): string {
+  let short = text.replace(NEEDLESS, '');
+  for (const [letter, tag] of SHORT_TAGS) short = short.replaceAll(`<${tag}>`, `<${letter}>`);
+  return short;
+}
+
 export function* readOfxRecords(text: string, share: number): Work<OfxRecords> {
   const found: OfxRecords = { records: [], file: {}, accounts: new Set() };
   const { records, file, accounts } = found;
@@ -39,13 +59,13 @@ export function* readOfxRecords(text: string, share: number): Work<OfxRecords> {
   }
   const parser = new Parser()
     .on('openTag', (name) => {
-      tag = name.toUpperCase();
+      tag = SHORT_TAGS.get(name) ?? name.toUpperCase();
       if (RECORDS.has(tag)) records.push({ tag, fields: (fields = {}) });
       else if (RECORD_ENDS.has(tag)) fields = file;
       else if (tag === 'CCSTMTRS') file.ACCTTYPE = 'CREDITLINE';
       else if (tag === '_OFX') isWhole = true;
     })
-    .on('text', (value, decodeEntities) => keep(decodeEntities(value.trim())))
+    .on('text', (value, decodeEntities) => keep((value.includes('&') ? decodeEntities(value) : value).trim()))
     .on('cdata', (value) => keep(value.trim()))
     .on('error', () => {
       throw new FileRefusal(DAMAGED);
@@ -55,7 +75,7 @@ export function* readOfxRecords(text: string, share: number): Work<OfxRecords> {
     yield (share * start) / text.length;
     end = text.indexOf('<', start + CHARACTERS_PER_PAUSE);
     if (end < 0) end = text.length;
-    parser.write(asStartTags(text.slice(start, end)));
+    parser.write(asStartTags(shortened(text.slice(start, end))));
     checkRowCount(records.length);
   }
   if (!isWhole) throw new FileRefusal(DAMAGED);
