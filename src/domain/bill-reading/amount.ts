@@ -17,8 +17,11 @@ interface Offer extends Candidate<Cents> {
 }
 
 const MEANINGS: Record<Kind, Meaning & { chip: string }> = {
+  plan: { rank: RANK.full, weight: 11.5, chip: 'Instalment' },
   instalment: { rank: RANK.full, weight: 10.5, chip: 'Instalment' },
   due: { rank: RANK.full, weight: 10, chip: 'Amount due' },
+  budget: { rank: RANK.full, weight: 9.7, chip: 'Regular payment' },
+  spread: { rank: RANK.full, weight: 9, chip: 'Instalment' },
   collected: { rank: RANK.full, weight: 9, chip: 'Regular payment' },
   balance: { rank: RANK.full, weight: 8.5, chip: 'Balance' },
   credit: { rank: RANK.overriding, weight: 8.5, chip: 'Credit' },
@@ -38,6 +41,7 @@ const MEANINGS: Record<Kind, Meaning & { chip: string }> = {
   beside: { rank: RANK.overriding, weight: 0, chip: '' },
 };
 
+const REGULAR: (Kind | undefined)[] = ['plan', 'instalment', 'budget', 'spread', 'collected'];
 const UNLABELLED = 1.5;
 /** In a line this long, one word is weak evidence. */
 const PROSE = 60;
@@ -50,6 +54,7 @@ const isMoney = (figure: Figure) => figure.hasCents || figure.hasCurrency;
 function weightOf({ label, side }: Pair<Kind, Placed>, sheet: Sheet): number {
   // On a card the minimum is a choice. On a policy it is the instalment.
   if (label.role === 'minimum' && sheet.notices.has('insurance')) return MEANINGS.due.weight + 0.5;
+  if (label.role === 'spread' && sheet.notices.has('autopay')) return MEANINGS.plan.weight;
   if (label.role === 'total' && label.inclusive) return MEANINGS.grandTotal.weight;
   const { weight, rank } = MEANINGS[label.role];
   // Over a column, "Total" mostly heads the items.
@@ -99,10 +104,15 @@ function arithmetic(it: Offer, offers: Offer[], printed: Set<Cents>): number {
   return follows(['subtotal'], 1) || (it.role !== 'total' && follows(['total'], 1)) ? 1.6 : 0;
 }
 
+/** The old amount in "changes from £120 to £95". */
+const isReplaced = ({ folded }: Cell, { start, end }: Figure) =>
+  /\b(?:from|von|van|de) \W{0,2}$/.test(folded.slice(Math.max(0, start - 8), start)) &&
+  /^\W{0,3}(?:to|auf|naar|a) \W{0,2}\d/.test(folded.slice(end, end + 12));
+
 function offersOf(sheet: Sheet): Offer[] {
   const figures = sheet.cells.flatMap((cell) =>
     cell.figures
-      .filter((figure) => isMoney(figure) || cell.text.length <= 20)
+      .filter((figure) => (isMoney(figure) || cell.text.length <= 20) && !isReplaced(cell, figure))
       .map((figure) => ({ ...figure, ...spanOf(cell, figure) })),
   );
   const labels = findLabels(sheet, 'amount', (cell) => cell.figures.filter(isMoney), MEANINGS).filter(
@@ -165,13 +175,12 @@ export function readAmount(sheet: Sheet, next?: Instalment): { field: Field<Cent
   }
   if (best.value <= 0 || (excused && best.role !== 'due')) {
     // An account in credit still pays its monthly direct debit.
-    const regular = ranked.find(
-      ({ role, value }) => value > 0 && (role === 'collected' || role === 'instalment'),
-    );
+    const regular = ranked.find(({ role, value }) => value > 0 && REGULAR.includes(role));
     return { field: fieldOf(regular?.value ?? null, false, chips), nothingToPay: !regular };
   }
   const legible = best.figure.cell.confidence >= LEGIBLE || best.places > 1;
   const clear = best.score >= SURE_SCORE && best.score - (second?.score ?? 0) >= SURE_LEAD;
   const whole = best.figure.hasCents || (best.figure.hasCurrency && best.places > 1);
-  return { field: fieldOf(best.value, clear && legible && whole, chips), nothingToPay: false };
+  const isSure = clear && legible && whole && !sheet.notices.has('cutOff');
+  return { field: fieldOf(best.value, isSure, chips), nothingToPay: false };
 }

@@ -92,7 +92,8 @@ export function readBiller(sheet: Sheet): Field<string> {
       const support = Math.min(2.4, 0.9 * Math.max(0, repeats)) + (hosted ? 3.5 : 0) + (echoed ? 1 : 0);
       return { ...mention, score: mention.score + support - (isCustomer ? 6 : 0), support };
     })
-    .filter(({ score }) => score >= LOWEST_SCORE)
+    // Failing all else, a first line with a word of its own is the best guess.
+    .filter(({ score, cell, name }) => score >= (cell.index === 0 && name.distinct ? 0 : LOWEST_SCORE))
     .sort((a, b) => b.score - a.score);
 
   const chips = ranked

@@ -65,6 +65,7 @@ function issueDate(dates: Dated[], today: Day): Dated | undefined {
 }
 
 function printedCandidates(dates: Dated[], order: Order, issued: Day | undefined, today: Day) {
+  const payDays = dates.filter(({ role }) => role === 'payment').map((date) => dayIn(date, order));
   return dates.flatMap((date) => {
     const value = dayIn(date, order);
     const { weight, chip } = date.role ? MEANINGS[date.role] : { weight: 0, chip: '' };
@@ -77,6 +78,8 @@ function printedCandidates(dates: Dated[], order: Order, issued: Day | undefined
     let score = weight * (0.3 + 0.7 * date.fit);
     if (issued !== undefined && value < issued) score -= date.role === 'due' ? 4 : 6;
     else if (date.role !== 'due' && value < today - 14) score -= 2;
+    // Days of grace follow the day of payment.
+    if (date.role === 'late' && payDays.some((day) => day > (issued ?? today) && day < value)) score -= 2.5;
     if (Math.abs(value - today) > 366) score -= 1;
     return { value, label: chip, score, date };
   });

@@ -28,7 +28,8 @@ export function readBill(page: Page, { today, locale }: ReadingContext): BillRea
   return {
     biller: readBiller(sheet),
     amountCents,
-    dueDate,
+    // Where nothing is owed, the date may be that of a refund. Arrears fall due before the rest.
+    dueDate: nothingToPay || sheet.notices.has('cutOff') ? { ...dueDate, confidence: 'low' } : dueDate,
     flags: {
       farDate: dueDate.value !== null && Math.abs(dueDate.value - today) > YEAR,
       nothingToPay,

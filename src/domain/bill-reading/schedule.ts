@@ -30,5 +30,7 @@ export function nextInstalment(sheet: Sheet, order: Order, today: Day): Instalme
   const usual = rows.at(-1)?.cents ?? 0;
   const alike = rows.filter(({ cents }) => Math.abs(cents - usual) < usual / 2);
   const steps = alike.filter(({ day }, at) => day - (alike[at - 1]?.day ?? -Infinity) >= SHORTEST_STEP);
-  return steps.length >= FEWEST_ROWS ? steps.find(({ day }) => day >= today) : undefined;
+  const ahead = steps.filter(({ day }) => day >= today);
+  // Late in the year, only two may be left.
+  return steps.length >= FEWEST_ROWS || ahead.length > 1 ? ahead[0] : undefined;
 }

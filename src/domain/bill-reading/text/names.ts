@@ -110,7 +110,9 @@ export function nameIn(source: string): Name | undefined {
     return undefined;
 
   const untraded = own.filter((word) => !trades.has(word));
-  const unusual = untraded.filter((word) => !isCommon(word));
+  // Before a legal form, a lone word is a name even if it could be spelled from common ones.
+  const isCoined = formAt === 1 && !common.has(key);
+  const unusual = untraded.filter((word) => isCoined || !isCommon(word));
   return {
     text,
     key,

@@ -51,6 +51,18 @@ export const AMOUNT_LABELS = {
     first payment, primer plazo, proxima cuota, prochaine mensualite, erste rate, nachste rate,
     eerste termijn`,
 
+  /** Agreed in place of the whole debt. */
+  plan: `payment plan amount, payment plan amount due, payment plan due, plan payment due,
+    payment arrangement amount, agreed payment`,
+
+  /** An offer, unless the bill is collected automatically. */
+  spread: `monthly payments of, monthly instalments of, monthly installments of, equal payments of,
+    cuotas de, mensualites de, monatliche raten, maandelijkse termijnen van`,
+
+  /** A year's use evened out. The account's balance is not what is asked for. */
+  budget: `budget amount, budget billing amount, budget payment, budget plan amount, level pay amount,
+    levelized amount, equal payment amount`,
+
   balance: `new balance, closing balance, statement balance, current balance, account balance,
     total balance, outstanding balance, balance outstanding, ending balance, your balance, balance now,
     balance carried forward,

@@ -77,6 +77,7 @@ export const DATE_LABELS = {
     last statement date, was due, was collected, was taken, next bill, next bill date, next billing date,
     next statement date, next statement, next meter, next read, next reading, next scheduled, next invoice,
     disconnection, shut off, offer, discount, early payment, contract ends, tariff ends, plan ends,
+    cancel by, cancel before, good through,
 
     proxima lectura, proxima factura, fin de contrato, fin del contrato, prochaine facture, prochain releve,
     escompte, skonto, nachste rechnung, kundigung, mindestvertragslaufzeit, volgende factuur`,

@@ -16,6 +16,10 @@ export const NOTICES = {
     nothing to pay, no amount due, credit note, credit memo, factura rectificativa, nada que pagar,
     rien a payer, facture d'avoir, creditnota, creditfactuur`,
 
+  /** Such a letter has two amounts and two dates: the arrears, and the rest. */
+  cutOff: `disconnection notice, disconnect notice, shut off notice, termination notice, cancellation notice,
+    notice of disconnection, notice of cancellation, aviso de corte, avis de coupure, sperrandrohung`,
+
   onReceipt: `upon receipt, on receipt, due immediately, payable immediately, immediate payment, due now,
     pay immediately, cash on delivery, al contado, a la recepcion, pago inmediato, a reception, des reception,
     comptant, sofort fallig, sofort zahlbar, zahlbar sofort, sofort ohne abzug, sofort netto, fallig sofort,
