@@ -98,7 +98,7 @@ export function readDateColumn(
   isLikely: ((days: Day[]) => boolean)[] = [],
   /** Where a year was added to the cells, the question shows them without it. */
   asWritten = (cell: string) => cell,
-): { dayIn: (cell: string) => Day | null; question: Question | null } {
+): { dayIn: (cell: string) => Day | null; order: Order; question: Question | null } {
   const read = remembering(readDateOrSerial);
   const texts = [...new Set(cells)].filter(read);
   const daysIn = (order: Order) => texts.flatMap((text) => read(text)?.[order] ?? []);
@@ -123,7 +123,11 @@ export function readDateColumn(
       { label: inWords(mdy, asWritten(text) === text), answers: { dayOrder: 'mdy' } },
     ];
     if (order === 'mdy') choices.reverse();
-    return { dayIn, question: { text: `Which day is ${quoted(asWritten(text))} in this file?`, choices } };
+    return {
+      dayIn,
+      order,
+      question: { text: `Which day is ${quoted(asWritten(text))} in this file?`, choices },
+    };
   }
-  return { dayIn, question: null };
+  return { dayIn, order, question: null };
 }

@@ -81,7 +81,7 @@ export function* readCsvStatement(
   const { body, preamble } = layout;
   const dates = readDateColumn(
     layout.dates.flatMap((column) => body.map((row) => cellAt(row, column))),
-    options,
+    { ...options, answers: { ...options.answers, dayOrder: whole.dayOrder ?? options.answers.dayOrder } },
     [(days) => days.every((day) => day <= today + DAYS_AHEAD), isInOrder],
   );
   const { entries, summaries, problems, accounts, currencies } = yield* readCsvRows(

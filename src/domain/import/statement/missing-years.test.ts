@@ -39,3 +39,16 @@ test('day order is asked with the date as it is written', () => {
   ]);
   expect(days(file(['11/12', '12/12']), { dayOrder: 'dmy' })).toEqual(['2026-12-11', '2026-12-12']);
 });
+
+test.each([
+  ['Account ending 2019', '2026-12-20'],
+  ['Statement of January 5, 2026', '2025-12-20'],
+  ['From 12/01/2024', '2024-12-20'],
+])('under "%s", 12/20 is %s', (title, day) => {
+  expect(days([`"${title}"`, ...file(['12/18', '12/20'])]).at(-1)).toBe(day);
+});
+
+test('a stated balance is dated in the order of the rows', () => {
+  const lines = ['Balance as of 02/12/2026,50.00', ...file(['20/11', '25/11'])];
+  expect(printed(lines).closingBalanceDate).toBe('2026-12-02');
+});

@@ -1,9 +1,9 @@
 import { DATE_ROLES, roleOf } from './headings';
-import { civil, type Day, dayOf } from '../../calendar/day';
+import { civil, type Day } from '../../calendar/day';
 import { readDateCell, readDateColumn, withYear } from '../cells/date-cell';
 import { cellAt, type TableRow } from '../cells/table';
 import { best, count, remembering } from '../collections';
-import { FileRefusal, type Question, type ReadOptions } from '../reading';
+import { type Answers, FileRefusal, type Question, type ReadOptions } from '../reading';
 
 const ROWS_TO_JUDGE = 120;
 const WIDEST = 20;
@@ -12,6 +12,9 @@ const LEAP_YEAR = 2024;
 /** A value date can lie a little ahead, and rows can be a little out of order. */
 const DAYS_AHEAD = 7;
 const DISORDER = 31;
+/** A title may name the start of the period, or its end. */
+const HALF_A_YEAR = 183;
+const DATE_IN_TITLE = /\b\d{1,4}[-/.]\d\d?[-/.]\d{2,4}\b|\b([a-zà-ÿ]{3,9})\.?(?: \d\d?,)? (20\d\d)\b/gi;
 /** "12.03" is an amount, unless its column is headed as dates. */
 const DAY_AND_MONTH = /^(?:\d\d?[-/]\d\d?|\d\d?\.\d\d?\.|\d\d?[- ]\D{3,9}|\D{3,9}[- ]\d\d?)$/;
 
@@ -28,6 +31,16 @@ function yearlessColumn(rows: TableRow[]): number | undefined {
       readDateCell(withYear(cell, LEAP_YEAR));
     return count(cells, isYearless) > Math.max(wholeDates, count(cells, Boolean) / 4);
   });
+}
+
+/** About the latest date that the titles name. A bare "2019" may be the end of an account's number. */
+function latestDayIn(titles: TableRow[]): Day | undefined {
+  const text = titles.flatMap(({ cells }) => cells.map((cell) => cell.slice(0, 200))).join(' ');
+  const days = [...text.matchAll(DATE_IN_TITLE)].flatMap(([whole, word, year]) => {
+    const date = readDateCell(word ? `15 ${word} ${year}` : whole);
+    return date ? Math.max(date.dmy ?? 0, date.mdy ?? 0) : [];
+  });
+  return best(days, (day) => day);
 }
 
 /** Gives each day of the leap year, newest first, the latest year that keeps the rows in order. */
@@ -48,17 +61,21 @@ function yearsOf(days: Day[], latest: Day): { years: number[]; span: number } {
 }
 
 /**
- * Writes whole dates where a statement gives only the day and month. The year is one that the lines above
- * the rows end on, or else the latest that puts no row in the future.
+ * Writes whole dates where a statement gives only the day and month. The year is the nearest to a date in
+ * the titles, or else the latest that puts no row in the future.
  */
 export function withYears(
   rows: TableRow[],
   options: ReadOptions,
-): { rows: TableRow[]; question: Question | null } {
+): { rows: TableRow[]; question: Question | null; dayOrder?: Answers['dayOrder'] } {
   const column = yearlessColumn(rows);
   if (column === undefined) return { rows, question: null };
   const inLeapYear = remembering((cell) => (cell.length > 12 ? '' : withYear(cell, LEAP_YEAR)));
-  const { dayIn, question } = readDateColumn(
+  const {
+    dayIn,
+    order: dayOrder,
+    question,
+  } = readDateColumn(
     rows.map((row) => inLeapYear(cellAt(row, column))),
     options,
     [],
@@ -71,14 +88,8 @@ export function withYears(
   const [first] = dated;
   if (!first) throw new FileRefusal('No dates were found.');
 
-  const titles = rows
-    .slice(0, Math.min(rows.indexOf(first.row), ROWS_TO_JUDGE))
-    .flatMap(({ cells }) => cells);
-  const named = (titles.join(' ').match(/\b20\d\d\b/g) ?? []).map(Number);
-  const latest = Math.min(
-    options.format.today + DAYS_AHEAD,
-    named.length > 0 ? dayOf(Math.max(...named), 12, 31) : Infinity,
-  );
+  const titles = rows.slice(0, Math.min(rows.indexOf(first.row), ROWS_TO_JUDGE));
+  const latest = Math.min(options.format.today + DAYS_AHEAD, (latestDayIn(titles) ?? Infinity) + HALF_A_YEAR);
   // Read the wrong way round, the rows would be spread over many years.
   const readings = [[...dated].reverse(), dated].map((order) => ({
     order,
@@ -96,5 +107,5 @@ export function withYears(
       return [row, { ...row, cells }];
     }),
   );
-  return { rows: rows.map((row) => rewritten.get(row) ?? row), question };
+  return { rows: rows.map((row) => rewritten.get(row) ?? row), question, dayOrder };
 }
