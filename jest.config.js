@@ -4,7 +4,7 @@ const { join } = require('node:path');
 const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 /** These ship as ES modules only. */
-const ESM = '@exodus/bytes|saxen|country-to-currency|d3-|internmap|uuid|tinybase|@gorhom|lucide-react-native';
+const ESM = 'country-to-currency|d3-|internmap|uuid|tinybase|@gorhom|lucide-react-native';
 
 const shared = {
   roots: ['<rootDir>/src', '<rootDir>/tests', '<rootDir>/tools'],

@@ -1,3 +1,5 @@
+import './native/file-readers';
+
 import { fromIso } from '@/domain/calendar/day';
 import { makeFormat } from '@/domain/format';
 import { readFile } from '@/domain/import/read-file';
