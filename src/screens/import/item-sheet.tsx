@@ -62,7 +62,7 @@ export function ItemSheet({ item, holidays, onDone }: Props) {
       existing: isSame ? existing : undefined,
       proposal: {
         ...proposal,
-        amountCents: need('amount', readAmount(amount, format.style)),
+        amountCents: need('amount', readAmount(amount, format.style, 'positive', proposal.amountCents)),
         ...(!isSame && {
           name: need('name', readName(name)),
           rule: ruleWith(need('date', readDay(date, format.today)), pattern),

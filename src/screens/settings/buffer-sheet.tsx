@@ -35,7 +35,7 @@ export function BufferSheet({ setting = 'bufferCents' }: { setting?: keyof typeo
   const form = useForm({
     initial: { amount: editableAmount(cents, style) },
     parse: ({ amount }, need) =>
-      changeSettings({ [setting]: need('amount', readAmount(amount, style, 'zeroOrMore')) }),
+      changeSettings({ [setting]: need('amount', readAmount(amount, style, 'zeroOrMore', cents)) }),
     onSubmit: (command) => save(command, done).then(close),
   });
   const after = usePreview(form.dirty ? form.parsed : null);
