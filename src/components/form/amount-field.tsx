@@ -4,6 +4,7 @@ import { toggleSign } from '@/domain/money/parse-amount';
 
 import { useFormat } from '../format';
 import { Text } from '../text';
+import { scaleThatFits } from '../text-scale';
 import { radius, space, useColors } from '../theme';
 import { Touchable } from '../touchable';
 import { TextField, type TextFieldProps } from './text-field';
@@ -13,12 +14,22 @@ interface Props extends TextFieldProps {
   signed?: boolean;
 }
 
+const DIGIT_SIZE = 28;
+/** What the smallest phone leaves for the digits, beside the sign key and the symbol. */
+const ROOM = 130;
+
 export function AmountField({ signed, ...field }: Props) {
   const { prefix, suffix, hasCents, decimalMark } = useFormat().style;
   const colors = useColors();
+  const scale = scaleThatFits(field.value, DIGIT_SIZE, ROOM);
   const symbol = (text: string) =>
     text !== '' && (
-      <Text aria-hidden color={field.value ? 'text' : 'muted'} style={styles.digits}>
+      <Text
+        aria-hidden
+        maxFontSizeMultiplier={scale}
+        color={field.value ? 'text' : 'muted'}
+        style={styles.digits}
+      >
         {text.trim()}
       </Text>
     );
@@ -28,7 +39,7 @@ export function AmountField({ signed, ...field }: Props) {
       style={[styles.signKey, { backgroundColor: colors.softAccent }]}
       onPress={() => field.onChange(toggleSign(field.value))}
     >
-      <Text variant="strong" color="accent">
+      <Text maxFontSizeMultiplier={scale} variant="strong" color="accent">
         +/−
       </Text>
     </Touchable>
@@ -36,6 +47,7 @@ export function AmountField({ signed, ...field }: Props) {
   return (
     <TextField
       inputMode="decimal"
+      maxFontSizeMultiplier={scale}
       placeholder={hasCents ? `0${decimalMark}00` : '0'}
       style={[styles.digits, styles.input]}
       before={
@@ -51,7 +63,7 @@ export function AmountField({ signed, ...field }: Props) {
 }
 
 const styles = StyleSheet.create({
-  digits: { fontSize: 28, lineHeight: 36, fontWeight: '600' },
+  digits: { fontSize: DIGIT_SIZE, lineHeight: 36, fontWeight: '600' },
   input: { paddingVertical: 11 },
   signKey: {
     alignItems: 'center',
