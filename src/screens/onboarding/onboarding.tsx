@@ -20,6 +20,7 @@ import { ruleDates } from '@/domain/series/rule';
 import { onboard } from '@/store/commands/setup';
 import { useSession } from '@/store/session';
 
+import { AppMark } from './app-mark';
 import { RestoreButton } from '../backup/restore-button';
 import { ShiftFields } from '../schedule/shift-fields';
 import { DISCLAIMER } from '../shared/disclaimer';
@@ -120,7 +121,7 @@ export function Onboarding() {
   const footer = (
     <>
       <SaveFailure failure={failure} />
-      <Line>
+      <Line wrap>
         {step > 0 && <Button grow kind="secondary" label="Back" onPress={() => setStep(stepBefore(step))} />}
         <Button grow label={step === 2 ? 'Show my figure' : 'Continue'} onPress={submit} />
       </Line>
@@ -129,6 +130,7 @@ export function Onboarding() {
 
   return (
     <Screen footer={footer}>
+      {step === 0 && <AppMark />}
       <Progress step={step} />
       <Column gap="s">
         <Heading level={1}>{STEPS[step].title}</Heading>
@@ -165,7 +167,13 @@ export function Onboarding() {
         </>
       )}
       {step === 2 && (
-        <AmountField autoFocus label="Safety buffer" {...buffer.field('amount')} onSubmitEditing={submit} />
+        <AmountField
+          autoFocus
+          label="Safety buffer"
+          hint="Leave it empty for none."
+          {...buffer.field('amount')}
+          onSubmitEditing={submit}
+        />
       )}
       {step === 2 && payVaries && (
         <Notice

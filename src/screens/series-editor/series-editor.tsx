@@ -108,7 +108,7 @@ export function SeriesEditor({ kind, original, proposal, onOutdated }: Props) {
   const footer = (
     <>
       <SaveFailure failure={form.failure} />
-      <Line>
+      <Line wrap>
         {original && (
           <Button
             grow
