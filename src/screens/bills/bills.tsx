@@ -3,7 +3,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 
 import { Button, IconButton } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -12,7 +12,7 @@ import { ListScreen } from '@/components/screen';
 import { Segmented } from '@/components/segmented';
 import { Line } from '@/components/stack';
 import { SwipeToDelete } from '@/components/swipe-to-delete';
-import type { Entry } from '@/domain/records';
+import type { Entry, Series, Settings } from '@/domain/records';
 import { matcherFor } from '@/domain/search';
 import { byDate, nextOpen, type Occurrence } from '@/domain/series/occurrences';
 import { deleteSeries } from '@/store/commands/series';
@@ -29,20 +29,24 @@ import { useSettle } from '../shared/use-settle';
 
 const FILTERS = (['Unpaid', 'Paid', 'All'] as const).map((value) => ({ value, label: value }));
 
-function UnpaidBill({ bill }: { bill: Occurrence }) {
+interface BillProps {
+  series: Series;
+  holidays: Settings['holidays'];
+}
+
+/** Takes the series, which keeps its identity until it changes, so that paying one bill draws one row. */
+const UnpaidBill = memo(function UnpaidBill({ series, holidays }: BillProps) {
+  const bill = useMemo(() => nextOpen(series, holidays), [series, holidays]);
   const { save, report } = useActions();
   const markPaid = useSettle();
-  const { id, name } = bill.series;
+  if (!bill) return null;
+  const { id, name } = series;
   return (
     <SwipeToDelete onDelete={() => report(save(deleteSeries(id), `${name} deleted.`))}>
-      <OccurrenceRow
-        occurrence={bill}
-        onPress={() => openEditor(bill.series)}
-        onSettle={() => markPaid(bill)}
-      />
+      <OccurrenceRow occurrence={bill} onPress={() => openEditor(series)} onSettle={() => markPaid(bill)} />
     </SwipeToDelete>
   );
-}
+});
 
 export function Bills() {
   const { series, settings } = useHousehold();
@@ -80,7 +84,11 @@ export function Bills() {
       items={items}
       keyOf={(item) => ('seq' in item ? String(item.seq) : item.series.id)}
       renderRow={(item) =>
-        'seq' in item ? <EntryRow entry={item} watch={paid.watch} /> : <UnpaidBill bill={item} />
+        'seq' in item ? (
+          <EntryRow entry={item} watch={paid.watch} />
+        ) : (
+          <UnpaidBill series={item.series} holidays={settings.holidays} />
+        )
       }
       onEndReached={paid.loadMore}
       empty={

@@ -3,7 +3,7 @@ import { useSheets } from '@/components/sheet/sheet-host';
 import { mayBeInBalance } from '@/domain/plan/check-in';
 import { type Occurrence, refOf } from '@/domain/series/occurrences';
 import { settle } from '@/store/commands/occurrence';
-import { useHousehold } from '@/store/hooks';
+import { useSession } from '@/store/session';
 
 import { InBalanceQuestion } from './in-balance-question';
 import { isSecondTap } from './tap-guard';
@@ -14,7 +14,7 @@ export const settledText = ({ series }: Occurrence) =>
 
 /** Marks an item paid or received in one tap, or asks first when the typed balance may include it. */
 export function useSettle(): (occurrence: Occurrence) => void {
-  const household = useHousehold();
+  const { store } = useSession();
   const format = useFormat();
   const sheets = useSheets();
   const { record, report } = useActions();
@@ -23,7 +23,9 @@ export function useSettle(): (occurrence: Occurrence) => void {
     if (isSecondTap()) return;
     const mark = (inBalance: boolean) =>
       report(record(settle(refOf(occurrence), { inBalance }), settledText(occurrence)));
-    if (!mayBeInBalance(household, occurrence)) return mark(false);
+    // Read at the tap, so that a change to one bill does not draw every row again.
+    const state = store.getState();
+    if (state.status !== 'ready' || !mayBeInBalance(state.household, occurrence)) return mark(false);
 
     const { series, dueCents } = occurrence;
     const what = `${series.name} (${format.short(dueCents)})`;
