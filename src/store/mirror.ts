@@ -3,7 +3,7 @@ import { v4 as uuid } from 'uuid';
 import type { Changes, EntryQuery, EntryRow, RecordRow, Snapshot, Storage } from '@/device/storage/storage';
 
 import { isWhole } from './rows';
-import { pause, ROWS_PER_SLICE } from './slices';
+import { pause, ROWS_PER_SLICE, ROWS_PER_WRITE } from './slices';
 
 export interface Commit {
   changes: Changes;
@@ -101,8 +101,8 @@ export async function mirror(source: Source, copy: Storage): Promise<string> {
       await pause();
       await write(
         deleteEntries.length > 0
-          ? { deleteEntries: deleteEntries.splice(-ROWS_PER_SLICE) }
-          : { putEntries: putEntries.splice(-ROWS_PER_SLICE) },
+          ? { deleteEntries: deleteEntries.splice(-ROWS_PER_WRITE) }
+          : { putEntries: putEntries.splice(-ROWS_PER_WRITE) },
       );
     }
   }

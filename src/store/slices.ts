@@ -1,5 +1,7 @@
-/** Few enough rows to read, check or write between two frames. */
+/** Few enough rows to read and check between two frames. */
 export const ROWS_PER_SLICE = 100;
+/** IndexedDB makes a request of each row that is written. */
+export const ROWS_PER_WRITE = 20;
 const MAPPED_AT_ONCE = 1000;
 
 /** Lets taps and frames through. */

@@ -6,7 +6,7 @@ import { spend } from '@/store/commands/balance';
 import { undoEntry } from '@/store/commands/undo';
 import { holdsData } from '@/store/copies';
 import { PlannerStore } from '@/store/planner-store';
-import { ROWS_PER_SLICE } from '@/store/slices';
+import { ROWS_PER_SLICE, ROWS_PER_WRITE } from '@/store/slices';
 
 import { device, STORY } from './device';
 import { live } from '../support/household';
@@ -68,7 +68,7 @@ describe.each(Object.keys(BACKENDS))('a last good copy that is being made, on %s
     );
     await store.updateCopy();
     expect(commands).toBeGreaterThan(10);
-    expect(Math.max(...sizes)).toBe(ROWS_PER_SLICE);
+    expect(Math.max(...sizes)).toBe(ROWS_PER_WRITE);
     expect(await stored('-last-good')).toEqual(await stored());
   });
 
@@ -89,7 +89,7 @@ describe.each(Object.keys(BACKENDS))('a last good copy that is being made, on %s
     let writes = 0;
     const full = during((changes) => changes && ++writes > 3 && Promise.reject(new Error('disk is full')));
     expect(await (await start(full)).readCopy('lastGood', holdsData)).toBe(false);
-    expect((await stored('-last-good')).entries).toHaveLength(ROWS_PER_SLICE);
+    expect((await stored('-last-good')).entries).toHaveLength(ROWS_PER_WRITE);
     await (await start()).updateCopy();
     expect(await stored('-last-good')).toEqual(await stored());
   });
