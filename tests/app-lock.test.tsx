@@ -3,6 +3,7 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { AppState, Platform } from 'react-native';
 
+import { pickFile } from '@/device/pick-file';
 import { changeSettings } from '@/store/commands/setup';
 
 import { device } from './faults/device';
@@ -18,6 +19,9 @@ jest.mock('@/screens/reminders/phone-sync', () => ({
     return null;
   },
 }));
+
+jest.mock('@/device/pick-file');
+jest.mock('@/device/device-cipher', () => ({}));
 
 const listeners = new Set();
 const appGoes = (state) => act(async () => [...listeners].forEach((listener) => listener(state)));
@@ -81,6 +85,24 @@ test('the app switcher shows no amounts, and a return asks again and keeps typed
   await appGoes('active');
   expect(authenticateAsync).toHaveBeenCalledTimes(2);
   expect(await screen.findByDisplayValue('321')).toBeVisible();
+});
+
+test('a sheet that is due while the app is locked waits for the owner', async () => {
+  let pick;
+  jest.mocked(pickFile).mockReturnValue(new Promise((resolve) => (pick = resolve)));
+  await launchLocked();
+  await isOpen();
+  await tap('Settings', 'tab');
+  await tap(/Restore a backup/);
+  answer(false);
+  await appGoes('background');
+  await act(async () => pick({ name: 'a.json', size: 0, read: async () => new Uint8Array(), discard() {} }));
+  await appGoes('active');
+  expect(screen.queryByTestId('sheet-backdrop', { includeHiddenElements: true })).toBeNull();
+
+  answer(true);
+  await tap('Unlock');
+  expect(await screen.findByText(/This file is empty/)).toBeVisible();
 });
 
 test('a passcode screen that puts the app in the background is not opened twice', async () => {

@@ -22,6 +22,15 @@ jest.mock('@/screens/home/figure-card', () => {
     },
   };
 });
+jest.mock('@/screens/backup/restore-preview', () => {
+  const { RestorePreview } = jest.requireActual('@/screens/backup/restore-preview');
+  return {
+    RestorePreview(props) {
+      if (mockBroken) throw new Error('Broken on purpose');
+      return <RestorePreview {...props} />;
+    },
+  };
+});
 jest.mock('@/device/device-cipher', () => ({
   deviceCipher: jest.requireActual('../../tools/node-cipher').nodeCipher,
 }));
@@ -186,6 +195,20 @@ test('what the recovery screen shows to the owner is covered once they leave', a
   expect(screen.queryByText(/\$/)).toBeNull();
   screen.unmount();
   listening.mockImplementation(() => ({ remove() {} }));
+});
+
+test('a crash in a sheet leaves the screen under it usable', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation();
+  choose(await backUp(await (await live(OTHER)).store.archive()));
+  await launch({}, '/settings');
+  mockBroken = true;
+  await tap(/Restore a backup/);
+  await shows('This stopped');
+  mockBroken = false;
+  await tap('Close');
+  await tap('Home', 'tab');
+  await figureIs('$450.00');
+  logged.mockRestore();
 });
 
 test('a crash in one screen leaves the others usable', async () => {

@@ -1,6 +1,7 @@
-import { createContext, Fragment, type ReactElement, type ReactNode, use, useMemo, useState } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useMemo, useState } from 'react';
 
 import { SheetFrame } from './sheet-frame';
+import { Contained } from '../contained';
 
 export interface Sheets {
   /** Takes the place of any open sheet: iOS cannot present one modal while another is leaving. */
@@ -10,8 +11,19 @@ export interface Sheets {
 
 const SheetsContext = createContext<Sheets | null>(null);
 
-export function SheetHost({ children }: { children: ReactNode }) {
+interface Props {
+  /** No sheet opens meanwhile. Android would put it above the lock's cover. */
+  held?: boolean;
+  /** Takes the place of a sheet that has crashed. */
+  crash?: ReactNode;
+  children: ReactNode;
+}
+
+export function SheetHost({ held = false, crash, children }: Props) {
   const [open, setOpen] = useState<{ sheet: ReactElement; key: number } | null>(null);
+  const [wasShown, setWasShown] = useState(false);
+  const isShown = open !== null && (wasShown || !held);
+  if (isShown !== wasShown) setWasShown(isShown);
   const sheets = useMemo<Sheets>(
     () => ({
       show: (sheet) => setOpen((last) => ({ sheet, key: (last?.key ?? 0) + 1 })),
@@ -22,9 +34,11 @@ export function SheetHost({ children }: { children: ReactNode }) {
   return (
     <SheetsContext value={sheets}>
       {children}
-      {open && (
+      {isShown && (
         <SheetFrame onClose={sheets.close}>
-          <Fragment key={open.key}>{open.sheet}</Fragment>
+          <Contained key={open.key} instead={crash}>
+            {open.sheet}
+          </Contained>
         </SheetFrame>
       )}
     </SheetsContext>

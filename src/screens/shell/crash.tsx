@@ -1,10 +1,13 @@
 import { type ErrorBoundaryProps, router, usePathname } from 'expo-router';
-import { Component, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
+import { Sheet } from '@/components/sheet/sheet';
 import { Text } from '@/components/text';
+
+const FAULT = 'The app ran into a fault. Everything that you saved is safe.';
 
 function Crash({
   title,
@@ -14,7 +17,7 @@ function Crash({
 }: ErrorBoundaryProps & { title: string; children?: ReactNode }) {
   return (
     <Screen title={title}>
-      <Notice tone="error" text="The app ran into a fault. Everything that you saved is safe." />
+      <Notice tone="error" text={FAULT} />
       <Button label="Try again" onPress={() => void retry()} />
       {children}
       <Text selectable variant="small" color="muted">
@@ -35,20 +38,15 @@ export function ScreenCrash(props: ErrorBoundaryProps) {
   );
 }
 
-/** For a fault outside the screens, as in a sheet. Trying again opens the stored data anew. */
+/** For a fault outside the screens and sheets. Trying again opens the stored data anew. */
 export function AppCrash(props: ErrorBoundaryProps) {
   return <Crash title="Something went wrong" {...props} />;
 }
 
-/** Around work that draws nothing, whose fault must not keep the user from the figure. */
-export class Contained extends Component<{ children: ReactNode }, { failed: boolean }> {
-  override state = { failed: false };
-
-  static getDerivedStateFromError() {
-    return { failed: true };
-  }
-
-  override render() {
-    return this.state.failed ? null : this.props.children;
-  }
+export function SheetCrash() {
+  return (
+    <Sheet title="This stopped">
+      <Notice tone="error" text={FAULT} />
+    </Sheet>
+  );
 }

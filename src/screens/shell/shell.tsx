@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useColorScheme, View } from 'react-native';
 
+import { Contained } from '@/components/contained';
 import { FormatContext } from '@/components/format';
 import { SheetHost } from '@/components/sheet/sheet-host';
 import { SchemeContext, useColors } from '@/components/theme';
@@ -15,16 +16,18 @@ import { makeFormat } from '@/domain/format';
 import { PlannerStore } from '@/store/planner-store';
 import { SessionProvider, useSession } from '@/store/session';
 
-import { Contained } from './crash';
+import { SheetCrash } from './crash';
 import { Gate, HomeAfterOnboarding } from './gate';
 import { Safekeeping } from './safekeeping';
 import { RestoreNoticeProvider, RestoreToast } from '../backup/restore-notice';
 import { AppLock } from '../lock/app-lock';
+import { useIsLocked } from '../lock/use-is-locked';
 import { PhoneSync } from '../reminders/phone-sync';
 import { ScanSweep } from '../scan/scan-sweep';
 
 function Providers({ children }: { children: ReactNode }) {
   const { state, today, isSample } = useSession();
+  const isLocked = useIsLocked();
   const chosen = state.status === 'ready' ? state.household.settings.currency : undefined;
   const format = useMemo(() => {
     const { locale, currency } = deviceRegion();
@@ -42,7 +45,9 @@ function Providers({ children }: { children: ReactNode }) {
       {/* Sheets and toasts belong to one household, and go with it. */}
       <ToastProvider key={`${state.status} ${isSample}`}>
         <RestoreToast />
-        <SheetHost>{children}</SheetHost>
+        <SheetHost held={isLocked} crash={<SheetCrash />}>
+          {children}
+        </SheetHost>
       </ToastProvider>
     </FormatContext>
   );
