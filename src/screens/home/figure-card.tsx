@@ -32,7 +32,6 @@ function Figure({ cents }: { cents: Cents }) {
   return (
     <Text
       testID="figure"
-      aria-live="polite"
       allowFontScaling={false}
       color={negative ?? 'onFigure'}
       style={[styles.figure, { fontSize, lineHeight: fontSize * 1.15 }]}
@@ -113,7 +112,7 @@ export function FigureCard() {
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.xl, padding: space.xl, paddingBottom: space.xs },
-  pill: { borderRadius: radius.round, paddingHorizontal: space.m, paddingVertical: space.xs },
+  pill: { flexShrink: 1, borderRadius: radius.round, paddingHorizontal: space.m, paddingVertical: space.xs },
   figure: { fontWeight: '700', letterSpacing: -1.5 },
   cents: { fontWeight: '700', letterSpacing: -0.5 },
   balance: { flexDirection: 'row', alignItems: 'center', gap: space.s },

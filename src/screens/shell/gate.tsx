@@ -5,6 +5,7 @@ import { useColors } from '@/components/theme';
 import { useSession } from '@/store/session';
 
 import { BannerFrame } from './banner';
+import { FigureAnnouncer } from './figure-announcer';
 import { warmUp } from './rare-screens';
 import { useBanner } from './use-banner';
 import { Onboarding } from '../onboarding/onboarding';
@@ -14,7 +15,12 @@ import { Recovery } from '../recovery/recovery';
 const Routes = memo(function Routes() {
   useEffect(() => warmUp(), []);
   const backgroundColor = useColors().background;
-  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+      <FigureAnnouncer />
+    </>
+  );
 });
 
 /** Routes are drawn only while there is a household, so no screen has to cope without one. */
