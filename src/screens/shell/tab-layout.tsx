@@ -26,6 +26,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const colors = useColors();
   return (
     <View
+      role="navigation"
       style={[
         styles.bar,
         { backgroundColor: colors.card, borderColor: colors.line, paddingBottom: insets.bottom },
