@@ -2,6 +2,8 @@ import type { Cents } from '@/domain/money/money-format';
 
 import { useFormat } from './format';
 import { type Props as TextProps, Text } from './text';
+import { scaleThatFits } from './text-scale';
+import { type } from './theme';
 
 interface Props extends TextProps {
   cents: Cents;
@@ -9,12 +11,21 @@ interface Props extends TextProps {
   signed?: boolean;
 }
 
-export function Amount({ cents, signed, ...rest }: Props) {
+/** What a row leaves for it on the smallest phone. */
+const ROOM = 210;
+
+export function Amount({ cents, signed, variant = 'strong', ...rest }: Props) {
   const format = useFormat();
   const color = signed ? (cents > 0 ? 'accent' : 'text') : cents < 0 ? 'negative' : 'text';
+  const text = signed ? format.signed(cents) : format.money(cents);
   return (
-    <Text variant="strong" color={color} {...rest}>
-      {signed ? format.signed(cents) : format.money(cents)}
+    <Text
+      variant={variant}
+      color={color}
+      maxFontSizeMultiplier={scaleThatFits(text, type[variant].fontSize, ROOM)}
+      {...rest}
+    >
+      {text}
     </Text>
   );
 }

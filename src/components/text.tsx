@@ -14,11 +14,17 @@ export interface Props extends TextProps {
 /** A line may break between "−" and "$", which would show a debt as a positive amount. */
 const keepSigns = (text: string) => text.replace(/ −(?=\D)/g, ' −\u2060');
 
+/** For headings, which at twice the size leave a sheet no room, and long amounts, which would split. */
+const TIGHT_SCALE = 1.4;
+const LONG_AMOUNT = /\d[\d.,\s]{7,}\d/;
+const scaleFor = (text: unknown) =>
+  typeof text === 'string' && LONG_AMOUNT.test(text) ? TIGHT_SCALE : MAX_TEXT_SCALE;
+
 export function Text({ variant = 'body', color = 'text', center, style, children, ...rest }: Props) {
   const ink = inks[useScheme()][color];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={variant === 'title' || variant === 'heading' ? TIGHT_SCALE : scaleFor(children)}
       style={[variants[variant], ink, center && styles.center, style]}
       {...rest}
     >
@@ -32,8 +38,9 @@ export function Heading({ level = 2, ...rest }: Props & { level?: 1 | 2 }) {
 }
 
 export function PhraseText({ phrase, ...rest }: Props & { phrase: Phrase }) {
+  const words = phrase.map((part) => (typeof part === 'string' ? part : part.strong)).join('');
   return (
-    <Text {...rest}>
+    <Text maxFontSizeMultiplier={scaleFor(words)} {...rest}>
       {phrase.map((part, index) =>
         typeof part === 'string' ? (
           part
@@ -47,7 +54,7 @@ export function PhraseText({ phrase, ...rest }: Props & { phrase: Phrase }) {
   );
 }
 
-const variants = styleTable(type, (variant) => ({ ...variant, fontFamily }));
+const variants = styleTable(type, (variant) => ({ ...variant, fontFamily, minWidth: 0 }));
 const inks = {
   light: styleTable(palettes.light, (color) => ({ color })),
   dark: styleTable(palettes.dark, (color) => ({ color })),
