@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { type AccessibilityProps, PixelRatio, StyleSheet, View } from 'react-native';
 
 import { Icon } from './icon';
 import { Line } from './stack';
@@ -38,17 +38,19 @@ export function Row(props: Props) {
   } = props;
   const content = (
     <>
-      {leading}
       <View style={styles.middle}>
-        <View style={styles.words}>
-          <Text variant="strong" color={titleColor}>
-            {title}
-          </Text>
-          {detail ? (
-            <Text variant="small" color={detailColor}>
-              {detail}
+        <View style={[styles.start, leading ? styles.withLeading : null]}>
+          {leading}
+          <View style={styles.words}>
+            <Text variant="strong" color={titleColor}>
+              {title}
             </Text>
-          ) : null}
+            {detail ? (
+              <Text variant="small" color={detailColor}>
+                {detail}
+              </Text>
+            ) : null}
+          </View>
         </View>
         {typeof value === 'string' ? <Text color="muted">{value}</Text> : value}
       </View>
@@ -70,6 +72,8 @@ export function Row(props: Props) {
   );
 }
 
+const LEAST_FOR_WORDS = 96 * PixelRatio.getFontScale();
+
 const styles = StyleSheet.create({
   main: {
     flex: 1,
@@ -82,6 +86,22 @@ const styles = StyleSheet.create({
   },
   beforeAction: { paddingRight: space.xs },
   withAction: { paddingRight: 10 },
-  middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    columnGap: space.s,
+  },
+  start: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: LEAST_FOR_WORDS,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+  },
+  withLeading: { flexBasis: LEAST_FOR_WORDS + 44 },
+  words: { flex: 1 },
 });

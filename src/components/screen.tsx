@@ -31,9 +31,9 @@ export function Frame({ title, onBack, action, footer, children }: FrameProps) {
     >
       <TopInset />
       {onBack && (
-        <Line gap="xs" style={[column, styles.bar]}>
+        <Line wrap gap="xs" style={[column, styles.bar]}>
           <IconButton label="Back" glyph={ChevronLeft} onPress={onBack} />
-          <Heading level={1} variant="heading" style={styles.fill}>
+          <Heading level={1} variant="heading" style={styles.barTitle}>
             {title}
           </Heading>
           {action}
@@ -127,7 +127,8 @@ export function ListScreen<Item>({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
-  bar: { padding: space.s, paddingBottom: 0 },
+  barTitle: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  bar: { justifyContent: 'flex-end', padding: space.s, paddingBottom: 0 },
   largeTitle: { paddingTop: space.s, paddingLeft: space.xs, minHeight: 52 },
   content: { padding: space.l, paddingBottom: 88 },
   spaced: { gap: space.l },
