@@ -90,7 +90,7 @@ export function RestorePreview({ source, archive }: { source: Source; archive: A
   const footer = (
     <>
       {task.failure && <Notice tone="error" text={saveFailureText(task.failure.error)} />}
-      <Line>
+      <Line wrap>
         <Button grow kind="secondary" label="Cancel" disabled={task.busy} onPress={close} />
         <Button
           grow

@@ -39,7 +39,7 @@ export function Chart({ days, bufferCents, endsOnPayday }: Props) {
   return (
     <Card>
       <Line spread wrap gap="xs" testID="chart-reading">
-        <Column>
+        <Column style={{ flexShrink: 1 }}>
           <Text variant="label">
             {chosen ? format.weekday(read.date) : `Lowest: ${format.weekday(read.date)}`}
           </Text>

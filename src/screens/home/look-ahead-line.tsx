@@ -47,6 +47,6 @@ export function LookAheadLine() {
 
 const styles = StyleSheet.create({
   well: { alignItems: 'flex-start', borderRadius: radius.m, marginTop: space.s, padding: space.m },
-  link: { justifyContent: 'center', marginTop: -space.s, marginBottom: -space.m },
+  link: { paddingVertical: space.m, marginTop: -space.s, marginBottom: -space.m },
   underlined: { textDecorationLine: 'underline' },
 });

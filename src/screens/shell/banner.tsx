@@ -27,12 +27,13 @@ export function BannerFrame({ banner, children }: { banner: Banner | null; child
             backgroundColor: colors[isWarning ? 'warningGround' : 'softAccent'],
           }}
         >
-          <Line gap="xs" style={[column, { paddingLeft: space.l }]}>
+          <Line wrap gap="xs" style={[column, { justifyContent: 'flex-end', paddingLeft: space.l }]}>
             <Text
+              maxFontSizeMultiplier={1.4}
               aria-live="polite"
               variant="label"
               color={isWarning ? 'warning' : 'text'}
-              style={{ flex: 1, paddingVertical: space.s }}
+              style={{ flexGrow: 1, flexBasis: 150, paddingVertical: space.s }}
             >
               {banner.text}
             </Text>

@@ -54,7 +54,7 @@ export function WhatIfSheet() {
   const footer = (
     <>
       <SaveFailure failure={form.failure} />
-      <Line>
+      <Line wrap>
         <Button grow kind="secondary" label="Discard" onPress={close} />
         <Button grow label="Stage" onPress={form.submit} />
       </Line>
