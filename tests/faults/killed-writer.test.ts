@@ -18,7 +18,12 @@ function bundledWriter() {
   const script = scratchPath('writer.cjs');
   const options = ['--bundle', '--platform=node', '--external:libsql', '--log-level=error'];
   const tsconfig = `--tsconfig=${join(__dirname, '../../tsconfig.json')}`;
-  execFileSync(join(MODULES, '.bin/esbuild'), [join(__dirname, 'writer.ts'), ...options, tsconfig, `--outfile=${script}`]);
+  execFileSync(join(MODULES, '.bin/esbuild'), [
+    join(__dirname, 'writer.ts'),
+    ...options,
+    tsconfig,
+    `--outfile=${script}`,
+  ]);
   return script;
 }
 

@@ -27,28 +27,33 @@ test('backup, erase and restore give the same plan, history and reminders', asyn
   let [run, reminders] = [0, 0];
   const keys = fc.constantFrom(undefined, KEY);
   await fc.assert(
-    fc.asyncProperty(households(), fc.array(moves, { maxLength: 25, size: 'max' }), keys, async (start, past, key) => {
-      const phone = device(`phone-${run++}`);
-      const home = await live(start, phone.storage());
-      await play(home, past);
-      await home.store.close();
-      const { today } = home;
-      const store = await phone.start({ today });
-      const before = await seen(store, today);
-      reminders += before.reminders.length;
+    fc.asyncProperty(
+      households(),
+      fc.array(moves, { maxLength: 25, size: 'max' }),
+      keys,
+      async (start, past, key) => {
+        const phone = device(`phone-${run++}`);
+        const home = await live(start, phone.storage());
+        await play(home, past);
+        await home.store.close();
+        const { today } = home;
+        const store = await phone.start({ today });
+        const before = await seen(store, today);
+        reminders += before.reminders.length;
 
-      const file = await backUp(await store.archive(), key, today);
-      await store.erase();
-      expect(await phone.stored()).toEqual({ rows: [], entries: [] });
-      await store.restore(await opened(file, key));
-      expect(await seen(store, today)).toEqual(before);
-      await store.close();
+        const file = await backUp(await store.archive(), key, today);
+        await store.erase();
+        expect(await phone.stored()).toEqual({ rows: [], entries: [] });
+        await store.restore(await opened(file, key));
+        expect(await seen(store, today)).toEqual(before);
+        await store.close();
 
-      const restarted = await phone.start({ today });
-      expect(await seen(restarted, today)).toEqual(before);
-      await restarted.run(spend(1));
-      await restarted.close();
-    }),
+        const restarted = await phone.start({ today });
+        expect(await seen(restarted, today)).toEqual(before);
+        await restarted.run(spend(1));
+        await restarted.close();
+      },
+    ),
     { numRuns: 60 },
   );
   expect(reminders).toBeGreaterThan(0);
@@ -83,13 +88,24 @@ test('no backup holds the recovery key, and an encrypted one shows no record', a
   const [plain, sealed] = [await backUp(await store.archive()), await backUp(await store.archive(), KEY)];
   expect(Buffer.from(plain).toString()).toContain('"Rent"');
   expect(Buffer.from(plain).toString()).not.toContain(KEY);
-  expect(Object.keys(JSON.parse(Buffer.from(sealed).toString()))).toEqual(['app', 'version', 'sealed', 'sha256']);
-  expect((await opened(sealed, KEY)).household.settings).toMatchObject({ recoveryKey: KEY, lastBackupOn: TODAY });
+  expect(Object.keys(JSON.parse(Buffer.from(sealed).toString()))).toEqual([
+    'app',
+    'version',
+    'sealed',
+    'sha256',
+  ]);
+  expect((await opened(sealed, KEY)).household.settings).toMatchObject({
+    recoveryKey: KEY,
+    lastBackupOn: TODAY,
+  });
 });
 
 test('a restore keeps this device’s lock, hidden amounts and key', async () => {
   const home = await live();
   const current = { ...home.household.settings, appLock: true, recoveryKey: KEY };
   await home.run(changeSettings({ showAmounts: true, bufferCents: 1, recoveryKey: 'a'.repeat(32) }));
-  expect(onThisDevice(await home.store.archive(), current).household.settings).toEqual({ ...current, bufferCents: 1 });
+  expect(onThisDevice(await home.store.archive(), current).household.settings).toEqual({
+    ...current,
+    bufferCents: 1,
+  });
 });

@@ -16,7 +16,8 @@ import { OccurrenceSheet } from '../occurrence/occurrence-sheet';
 import { useSettle } from '../shared/use-settle';
 
 export function PayArrival() {
-  const [pay, ...more] = usePlan().unconfirmedPay;
+  const plan = usePlan();
+  const [pay, ...more] = plan.unconfirmedPay;
   const household = useHousehold();
   const format = useFormat();
   const sheets = useSheets();
@@ -29,12 +30,17 @@ export function PayArrival() {
 
   const due = `${pay.series.name} (${format.short(pay.dueCents)}) ${pay.date < format.today ? 'was' : 'is'} due ${relativeDay(pay.date, format.today)}`;
   const others = more.length > 0 ? `, and ${more.length} more since` : '';
+  // On payday the window grows with the pay, which can make the pay seem to lower the figure.
+  const longer =
+    once.afterWindow > plan.afterWindow
+      ? ` That allows for the bills through ${format.day(once.afterWindow - 1)}.`
+      : '';
   return (
     <Card>
       <Heading>Did your paycheck arrive?</Heading>
       <PhraseText
         color="muted"
-        phrase={phrase`${[due + others]}. Once it is in, safe to spend is ${format.money(once.figureCents)}.`}
+        phrase={phrase`${[due + others]}. Once it is in, safe to spend is ${format.money(once.figureCents)}.${[longer]}`}
       />
       {included && (
         <PhraseText
