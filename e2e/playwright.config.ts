@@ -5,7 +5,7 @@ import { launchOptions } from '../tools/chromium.mjs';
 export default defineConfig({
   outputDir: '../test-results',
   fullyParallel: true,
-  workers: 2,
+  workers: '75%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: !!process.env.CI,

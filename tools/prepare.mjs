@@ -5,9 +5,9 @@ import { realpathSync } from 'node:fs';
 
 import { unlessInstalled } from './stamp.mjs';
 
-const { npm_command: command, INIT_CWD: calledFrom = '.', NODE_ENV } = process.env;
-const hasJustInstalled = ['install', 'ci'].includes(command) && realpathSync(calledFrom) === process.cwd();
+const calledFrom = realpathSync(process.env.INIT_CWD ?? '.');
+const hasJustInstalled = ['install', 'ci'].includes(process.env.npm_command) && calledFrom === process.cwd();
 
 // `npm pack` prints the tarball's name on standard output, and nothing else may.
 if (!hasJustInstalled) execSync('npm run -s build', { stdio: ['ignore', 2, 2] });
-else if (NODE_ENV !== 'production') await unlessInstalled(() => undefined);
+else if (process.env.NODE_ENV !== 'production') await unlessInstalled(() => undefined);

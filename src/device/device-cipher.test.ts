@@ -3,8 +3,8 @@ import { nodeCipher } from '../../tools/node-cipher';
 
 /** As expo-crypto's Swift and Kotlin behave: `ciphertext()` gives bytes, and decrypting may pad. */
 jest.mock('expo-crypto', () => {
-  const { Buffer } = require('node:buffer');
-  const { nodeCipher: cipher } = require('../../tools/node-cipher');
+  const { Buffer } = jest.requireActual('node:buffer');
+  const { nodeCipher: cipher } = jest.requireActual('../../tools/node-cipher');
   const sealed = (iv, ciphertext) => {
     const all = Buffer.concat([iv, ciphertext].map((part) => Buffer.from(part, 'base64')));
     return {
