@@ -1,11 +1,14 @@
-import { readFile, rename, rm } from 'node:fs/promises';
+import { readFileSync, renameSync, rmSync } from 'node:fs';
 
 import Database from 'libsql';
 
 import type { SqlDatabase, SqlFile } from '@/device/storage/sqlite-storage';
 import { DAMAGED_SUFFIX } from '@/device/storage/storage';
 
-/** A real SQLite file behind expo-sqlite's interface, for tools and tests. */
+/**
+ * A real SQLite file behind expo-sqlite's interface, for tools and tests. It never waits for the event
+ * loop, which a test's fake timers would outrun.
+ */
 export function sqliteFile(path: string): SqlFile {
   return {
     async open(): Promise<SqlDatabase> {
@@ -18,8 +21,8 @@ export function sqliteFile(path: string): SqlFile {
         closeAsync: async () => void db.close(),
       };
     },
-    bytes: () => readFile(path),
-    setAside: () => rename(path, path.replace(/(\.db)?$/, `${DAMAGED_SUFFIX}$1`)),
-    remove: () => rm(path, { force: true }),
+    bytes: async () => readFileSync(path),
+    setAside: async () => renameSync(path, path.replace(/(\.db)?$/, `${DAMAGED_SUFFIX}$1`)),
+    remove: async () => rmSync(path, { force: true }),
   };
 }
