@@ -20,8 +20,8 @@ import { useSession } from '@/store/session';
 import { troubleOf } from '@/store/trouble';
 
 import { RecoveryKeyCard } from './recovery-key-card';
-import { useTask } from './use-task';
 import { useActions } from '../shared/use-actions';
+import { useTask } from '../shared/use-task';
 
 function failureText(error: unknown): string {
   if (error instanceof Refusal) return error.message;

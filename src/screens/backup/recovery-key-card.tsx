@@ -5,7 +5,7 @@ import { Text } from '@/components/text';
 import { shareFile } from '@/device/share-file';
 import { showRecoveryKey } from '@/domain/recovery-key';
 
-import { useTask } from './use-task';
+import { useTask } from '../shared/use-task';
 
 export function RecoveryKeyCard({ recoveryKey }: { recoveryKey: string }) {
   const shown = showRecoveryKey(recoveryKey);

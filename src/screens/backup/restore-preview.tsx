@@ -19,7 +19,7 @@ import { useSession } from '@/store/session';
 
 import { useAnnounceRestore } from './restore-notice';
 import type { Source } from './restore-source';
-import { useTask } from './use-task';
+import { useTask } from '../shared/use-task';
 
 const WORDS = {
   backup: { title: 'Restore this backup?', button: 'Restore', done: 'Backup restored.' },

@@ -15,7 +15,7 @@ import { Refusal } from '@/store/draft';
 
 import { RestorePreview } from './restore-preview';
 import type { Reading, Source } from './restore-source';
-import { useTask } from './use-task';
+import { useTask } from '../shared/use-task';
 
 const readFailureText = (error: unknown, source: Source) =>
   error instanceof Refusal

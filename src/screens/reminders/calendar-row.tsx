@@ -5,11 +5,15 @@ import { shareFile } from '@/device/share-file';
 import { useHousehold } from '@/store/hooks';
 import { useSession } from '@/store/session';
 
+import { useTask } from '../shared/use-task';
+
 export function CalendarRow() {
   const household = useHousehold();
   const { store, isSample } = useSession();
   const format = useFormat();
   const toast = useToast();
+  const exporting = useTask();
+  const failed = () => toast({ text: 'The calendar file could not be made. Try again.', isError: true });
 
   async function exportCalendar() {
     if (isSample) return toast({ text: 'Sample bills are kept out of your calendar.' });
@@ -28,12 +32,10 @@ export function CalendarRow() {
     <Row
       trailing
       title="Export calendar file"
-      detail="A year of bills and paydays, with alarms. Export again after a change"
-      onPress={() =>
-        void exportCalendar().catch(() =>
-          toast({ text: 'The calendar file could not be made. Try again.', isError: true }),
-        )
+      detail={
+        exporting.busy ? 'Working…' : 'A year of bills and paydays, with alarms. Export again after a change'
       }
+      onPress={() => exporting.run(() => exportCalendar().catch(failed))}
     />
   );
 }

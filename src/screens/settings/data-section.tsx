@@ -8,9 +8,9 @@ import { toIso } from '@/domain/calendar/day';
 import { useHousehold } from '@/store/hooks';
 import { useSession } from '@/store/session';
 
-import { useTask } from '../backup/use-task';
 import { LockRow } from '../lock/lock-row';
 import { useErase } from '../shared/use-erase';
+import { useTask } from '../shared/use-task';
 
 export function DataSection() {
   const { store, isSample } = useSession();
