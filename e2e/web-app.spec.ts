@@ -50,16 +50,18 @@ test('a failed save is shown and keeps what was typed', async ({ app, page }) =>
   await app.onboard();
   await app.tap('Update balance');
   await app.field('What does your bank say now?').fill('321');
-  await page.evaluate(() => {
+  // Every write fails until it is freed: the last good copy would use up a single failure.
+  const freeSpace = await page.evaluateHandle(() => {
     const { add } = IDBObjectStore.prototype;
     IDBObjectStore.prototype.add = () => {
-      IDBObjectStore.prototype.add = add;
       throw new DOMException('Full', 'QuotaExceededError');
     };
+    return () => void (IDBObjectStore.prototype.add = add);
   });
   await app.tap('Save');
   await expect(app.text('Not saved: storage is full.')).toBeVisible();
   await expect(app.figure).toHaveText('$450.00');
+  await freeSpace.evaluate((free) => free());
   await app.tap('Save');
   await expect(app.figure).toHaveText('$271.00');
 });
