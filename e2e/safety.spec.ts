@@ -42,7 +42,7 @@ test('an encrypted backup outlives an erase, and opens only with its key', async
   await app.onboard();
   await app.addBill('Phone', '40', '2027-01-09');
   await app.tab('Settings');
-  await expect(app.text(/left out of iCloud and Google backups/)).toBeVisible();
+  await expect(app.text(/the app puts it in no cloud backup/)).toBeVisible();
   await app.tap(/^Make a backup/);
   await app.page.getByRole('switch', { name: /Encrypt it/ }).click();
   const key = await app.page.getByTestId('recovery-key').innerText();

@@ -8,6 +8,6 @@ import { unlessInstalled } from './stamp.mjs';
 const calledFrom = realpathSync(process.env.INIT_CWD ?? '.');
 const hasJustInstalled = ['install', 'ci'].includes(process.env.npm_command) && calledFrom === process.cwd();
 
-// `npm pack` prints the tarball's name on standard output, and nothing else may.
+// The build's messages stay off standard output, where `npm pack` prints its result.
 if (!hasJustInstalled) execSync('npm run -s build', { stdio: ['ignore', 2, 2] });
 else if (process.env.NODE_ENV !== 'production') await unlessInstalled(() => undefined);

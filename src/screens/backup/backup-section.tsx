@@ -22,7 +22,7 @@ function WhereDataLives() {
   useEffect(() => void keepStorage().then(setKept), []);
   const where =
     Platform.OS === 'web'
-      ? `Your data is only in this browser, and is left out of iCloud and Google backups. ${
+      ? `Your data is only in this browser, and the app puts it in no cloud backup. ${
           kept ? 'Clearing its site data removes it.' : 'The browser may clear it when space runs low.'
         }`
       : 'Your data is only on this phone, and is left out of iCloud and Google backups.';
