@@ -18,6 +18,12 @@ export function dayOf(year: number, month: number, date: number): Day {
   return Date.UTC(year, month - 1, date) / MS_PER_DAY;
 }
 
+/** Null for a date that no calendar has, such as 30 February. */
+export function realDay(year: number, month: number, date: number): Day | null {
+  const day = dayOf(year, month, date);
+  return month >= 1 && month <= 12 && date >= 1 && day < dayOf(year, month + 1, 1) ? day : null;
+}
+
 export function civil(day: Day): CivilDate {
   const utc = new Date(day * MS_PER_DAY);
   return { year: utc.getUTCFullYear(), month: utc.getUTCMonth() + 1, date: utc.getUTCDate() };

@@ -5,6 +5,7 @@ import { pickFile } from '@/device/pick-file';
 import type { FileContents } from '@/domain/import/read-file';
 import { type Answers, checkFileSize, FileRefusal } from '@/domain/import/reading';
 import { useHousehold } from '@/store/hooks';
+import { pause } from '@/store/slices';
 
 import { loadReader } from './load-reader';
 
@@ -15,8 +16,6 @@ export type FileReading =
 
 /** The longest that reading keeps the screen from drawing. */
 const SLICE_MS = 50;
-
-const nextFrame = () => new Promise((resolve) => setTimeout(resolve));
 
 /** Picks a file and reads it in slices. Its bytes live in this state only, and go with the screen. */
 export function useFileReading() {
@@ -46,7 +45,7 @@ export function useFileReading() {
       }
       if (Date.now() - drawnAt < SLICE_MS) continue;
       setReading({ status: 'reading', name, share: step.value });
-      await nextFrame();
+      await pause();
       drawnAt = Date.now();
     }
   }

@@ -1,6 +1,6 @@
 import { wordsOf } from './fold';
 import type { Range } from './phrases';
-import { civil, type Day, dayOf } from '../../calendar/day';
+import { civil, type Day, realDay } from '../../calendar/day';
 import { MONTHS } from '../vocabulary/date-labels';
 
 export type Order = 'dayFirst' | 'monthFirst';
@@ -34,11 +34,6 @@ const YEAR_LAST = /(?<!\d[.,/]?)(\d\d?) ?([./-]) ?(\d\d?) ?[./-] ?((?:19|20)\d\d
 const LOST_STROKE = /(?<![\d/])(\d\d)(?:1?(\d\d)\/|\/(\d\d)1?)(20\d\d)(?!\d)/g;
 const SPACED = /(?<![\d.,/] ?)(\d\d) (\d\d) (20\d\d)(?! ?\d)/g;
 const NO_YEAR = /(?<![\d/.,$£€-])(\d\d?)(?:\/(\d\d?)(?![\d%]|\/\d{1,2}(?![\dx]))|\.(\d\d?)\.(?= [a-z]))/g;
-
-function realDay(year: number, month: number, date: number): Day | null {
-  const day = dayOf(year, month, date);
-  return month >= 1 && month <= 12 && date >= 1 && day < dayOf(year, month + 1, 1) ? day : null;
-}
 
 /** A missing year is the one that puts the date nearest to today. */
 function resolve(year: string | undefined, month: number, date: number, today: Day): Day | null {

@@ -1,5 +1,5 @@
 import { fold } from './fold';
-import { civil, type Day, dayOf } from '../../calendar/day';
+import { civil, type Day, dayOf, realDay } from '../../calendar/day';
 import { MONTH_NAMES } from '../../calendar/day-format';
 import { remembering } from '../collections';
 import { type Question, quoted, type ReadOptions } from '../reading';
@@ -34,12 +34,10 @@ const SERIAL_ZERO = dayOf(1899, 12, 30);
 /** 1 to 12, or 0 for a word that is no month. */
 export const monthOf = (word: string) => MONTHS.findIndex((start) => start.test(word)) + 1;
 
-function realDay(yearText: string, month: number, date: number): Day | null {
+function writtenDay(yearText: string, month: number, date: number): Day | null {
   const written = Number(yearText);
   const year = yearText.length === 2 ? written + (written < 70 ? 2000 : 1900) : written;
-  if (!(year >= 1970 && year < 2200)) return null;
-  const day = dayOf(year, month, date);
-  return month >= 1 && month <= 12 && civil(day).date === date ? day : null;
+  return year >= 1970 && year < 2200 ? realDay(year, month, date) : null;
 }
 
 const either = (dmy: Day | null, mdy = dmy) => (dmy === null && mdy === null ? null : { dmy, mdy });
@@ -49,7 +47,7 @@ export function readDateCell(cell: string): DateCell | null {
   if (cell.length < 6 || cell.length > LONGEST_DATE) return null;
   const text = cell.replace(TIME, '').replace(/^'|'$/g, '');
   const packed = /^(\d{4})(\d\d)(\d\d)(?:\d{6})?$/.exec(text);
-  if (packed) return either(realDay(packed[1] ?? '', Number(packed[2]), Number(packed[3])));
+  if (packed) return either(writtenDay(packed[1] ?? '', Number(packed[2]), Number(packed[3])));
 
   const parts = fold(text)
     .replace(WEEKDAY, '')
@@ -58,15 +56,15 @@ export function readDateCell(cell: string): DateCell | null {
   if (parts?.length !== 3) return null;
   const [first = '', second = '', third = ''] = parts;
   const [a, b] = [Number(first), Number(second)];
-  if (Number.isNaN(a)) return either(realDay(third, monthOf(first), b));
+  if (Number.isNaN(a)) return either(writtenDay(third, monthOf(first), b));
   const month = Number.isNaN(b) ? monthOf(second) : b;
   // "1,234.56" has three runs of digits too.
   if (!Number.isNaN(b) && !/^\d+([-/. ])\s?\d\d?\1\s?\d+\.?$/.test(text.replace(/[‐-―]/g, '-'))) {
     if (!/^[a-z]+,? \d/i.test(text)) return null;
   }
-  if (first.length === 4) return either(realDay(first, month, Number(third)));
-  const dmy = realDay(third, month, a);
-  return Number.isNaN(b) ? either(dmy) : either(dmy, realDay(third, a, b));
+  if (first.length === 4) return either(writtenDay(first, month, Number(third)));
+  const dmy = writtenDay(third, month, a);
+  return Number.isNaN(b) ? either(dmy) : either(dmy, writtenDay(third, a, b));
 }
 
 /** For a column that is known to hold dates. */
