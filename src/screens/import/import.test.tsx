@@ -6,11 +6,6 @@ import { launch, tap } from '../../../tests/support/phone-app';
 import { statement } from '../../../tests/support/read-file';
 
 jest.mock('@/device/pick-file', () => ({ pickFile: jest.fn() }));
-// Jest runs no `import()`.
-jest.mock('./load-reader', () => ({
-  loadReader: async () => jest.requireActual('@/domain/import/read-file'),
-}));
-
 function offer(text, size = text.length) {
   const file = { name: 'export.csv', size, read: jest.fn(async () => Buffer.from(text)), discard: jest.fn() };
   pickFile.mockResolvedValue(file);

@@ -7,8 +7,6 @@ import { type Answers, checkFileSize, FileRefusal } from '@/domain/import/readin
 import { useHousehold } from '@/store/hooks';
 import { pause } from '@/store/slices';
 
-import { loadReader } from './load-reader';
-
 export type FileReading =
   | { status: 'idle'; error?: string }
   | { status: 'reading'; name: string; share: number }
@@ -35,7 +33,7 @@ export function useFileReading() {
   async function read(name: string, bytes: Uint8Array, answers: Answers) {
     const mine = ++attempt.current;
     setReading({ status: 'reading', name, share: 0 });
-    const { readFile } = await loadReader();
+    const { readFile } = await import('@/domain/import/read-file');
     const work = readFile(bytes, { format, holidays, answers });
     for (let drawnAt = Date.now(); attempt.current === mine;) {
       const step = work.next();
