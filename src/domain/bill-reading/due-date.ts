@@ -44,6 +44,13 @@ function boundsPeriod({ cell, start }: Span): boolean {
   });
 }
 
+/** As in "we must receive $180 by 5 p.m. on 14 May", where no label stands next to the date. */
+const DEADLINE =
+  /\b(?:pay|receive|clear|settle)\b(?:[^.;]|\.\d){0,70} (?:by|before) (?:[\d:.]+ ?[ap]\.?m\.? )?(?:on )?(?:[a-z]+day,? )?$/;
+
+const isDeadline = ({ cell, start }: Span) =>
+  DEADLINE.test(cell.folded.slice(Math.max(0, start - 110), start));
+
 function labelledDates(sheet: Sheet): Dated[] {
   const dates: Dated[] = sheet.cells
     .flatMap((cell) => cell.dates.map((date) => ({ ...date, ...spanOf(cell, date), fit: 0 })))
@@ -52,6 +59,12 @@ function labelledDates(sheet: Sheet): Dated[] {
   const labels = findLabels(sheet, 'date', (cell) => cell.dates, MEANINGS);
   const pairs = pairUp(sheet, labels, dates, ({ role }) => (MEANINGS[role].rank < RANK.full ? 0.9 : 1));
   for (const { label, value, fit } of pairs) Object.assign(value, { role: label.role, fit });
+  for (const date of dates) {
+    // The last day for a discount is no deadline. On a demand, the last day before disconnection is.
+    const isOpen =
+      date.role === 'other' ? sheet.notices.has('demand') : !date.role || MEANINGS[date.role].weight === 0;
+    if (isOpen && isDeadline(date)) Object.assign(date, { role: 'owing', fit: 0.9 });
+  }
   return dates;
 }
 
@@ -111,6 +124,14 @@ export function readDueDate(sheet: Sheet, dayOrder: DayOrder, today: Day): Field
 
   if (!best) return fieldOf<Day>(null, false, []);
 
+  const isDemand = sheet.notices.has('demand');
+  const binds = (role?: Kind) => role === 'due' || role === 'owing' || (isDemand && role === 'collected');
+  const [sooner] = chosen.ranked
+    .filter(({ date, value }) => binds(date?.role) && value >= today && value < best.value)
+    .sort((a, b) => a.value - b.value);
+  // Of a demand's two dates, the arrears have the earlier.
+  if (sooner && isDemand) return fieldOf(sooner.value, false, chosen.ranked);
+
   const swapped = other && best.date?.[other.order];
   const ambiguous = other && typeof swapped === 'number' && swapped !== best.value;
   const otherReading = other && ambiguous ? [{ value: swapped, label: ORDER_CHIPS[other.order] }] : [];
@@ -119,7 +140,7 @@ export function readDueDate(sheet: Sheet, dayOrder: DayOrder, today: Day): Field
   const clear = best.score >= SURE_SCORE && best.score - (second?.score ?? 0) >= SURE_LEAD;
   const legible = (best.date?.cell.confidence ?? 0) >= LEGIBLE || best.places > 1;
   const timely = Math.abs(best.value - today) <= 100;
-  return fieldOf(best.value, clear && settled && legible && timely, [
+  return fieldOf(best.value, clear && settled && legible && timely && !sooner, [
     ...otherReading,
     ...chosen.ranked.filter(({ value }) => value >= (chosen.issued ?? value)),
   ]);

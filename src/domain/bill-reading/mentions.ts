@@ -12,6 +12,11 @@ export interface Mention {
   as?: Introduction;
 }
 
+/** A text message opens with its sender, a colon and a sentence. */
+const TEXT_MESSAGE = /^([^:]{2,40}): (?:\S+ ){6}/;
+const COPYRIGHT = /© ?(?:20\d\d,? )?(.+)/;
+const BUSINESS_NUMBER = /^(.{4,60}) ABN:? \d/;
+
 const hasValue = (cell?: Cell) => !!cell && (cell.dates.length > 0 || cell.figures.some((it) => it.hasCents));
 
 /** The phrase in a line that introduces a name, and the text that follows it. */
@@ -31,8 +36,10 @@ function introductionIn(cell: Cell): { as: Introduction; rest: string } | undefi
     )
       return { as: role, rest };
   }
-  const copyright = /© ?(?:20\d\d,? )?(.+)/.exec(cell.text)?.[1];
-  return copyright ? { as: 'thanks', rest: copyright } : undefined;
+  const signed = cell.index === 0 && TEXT_MESSAGE.exec(cell.text)?.[1];
+  if (signed && nameIn(signed)?.plainness === 0) return { as: 'sender', rest: signed };
+  const owner = (COPYRIGHT.exec(cell.text) ?? BUSINESS_NUMBER.exec(cell.text))?.[1];
+  return owner ? { as: 'thanks', rest: owner } : undefined;
 }
 
 /** The lines that a label with no name of its own points to. A customer's whole address is the customer's. */

@@ -1,4 +1,5 @@
 import { proposal, read } from '../../../tests/support/bills';
+import { toIso } from '../calendar/day';
 
 const on6January = (text, locale = 'en-GB') => read(text, { today: '2027-01-06', locale });
 
@@ -40,4 +41,47 @@ test('nothing is sure on a disconnection notice, and the arrears are a tap away'
 
 test.each(['Duinwater N.V.', 'Fernleigh Card Services'])('%s, alone at the top, is the biller', (name) => {
   expect(on6January(`${name}\nStatement date 1 January 2027\nTotal £10.00`).biller.value).toBe(name);
+});
+
+test.each([
+  ['Current charges £142.40\nPayment arrangement amount £50.00\nTotal amount due £192.40', 19240],
+  ["Total amount due £490.00\nWe'll take 10 payments of £49.00, starting 1 February 2027.", 4900],
+  ['Your new balance is £312.66 in debit\nYour Direct Debit is £142.00 a month.', 14200],
+  ['Account balance £218.40\nFortnightly instalment £65.00\nNext direct debit 20 January 2027', 6500],
+  ['Overdue amount £120.00\nNew charges £240.00\nAmount due 27 Jan £240.00\nTotal balance £360.00', 36000],
+  ['FINAL NOTICE\nOverdue amount £316.00\nYour next instalment of £158.00 is due on 1 February.', 31600],
+])('arrears are added, and a running balance is not asked for: %j', (text, cents) => {
+  expect(on6January(text).amountCents.value).toBe(cents);
+});
+
+test.each([
+  'Past due £60.00\nAmount due £95.00',
+  'Please pay £500.00 plus £40.00 towards your debt',
+  'Amount due £490.00\nYou pay by Direct Debit, at £49.00 a month',
+  'Payment confirmation\nPayment amount £84.20',
+  'Your payment was returned.\nYour next payment of £151.50 is due on 1 February.',
+])('an amount that may not be the one to pay is not sure: %j', (text) => {
+  expect(on6January(text).amountCents).toMatchObject({ value: expect.any(Number), confidence: 'low' });
+});
+
+test('arrears that the total takes in leave the amount sure, but not the date', () => {
+  const withArrears = (arrears, total) =>
+    on6January(`Past due £${arrears}\nNew charges £95.00\nAmount due £${total}\nDue date 28 January 2027`);
+  const { amountCents, dueDate } = withArrears('60.00', '155.00');
+  expect([amountCents.confidence, dueDate.confidence]).toEqual(['high', 'low']);
+  expect(withArrears('0.00', '95.00').dueDate.confidence).toBe('high');
+});
+
+test.each([
+  'REMINDER NOTICE\nYou must pay what is overdue by 14 January.\nYour next instalment is due on 1 February.',
+  "We couldn't collect your payment. We'll try again on 14 January.\nYour next payment is due on 1 February.",
+])('a demand gives its earlier date, and offers the later: %j', (text) => {
+  const reading = on6January(text);
+  expect([proposal(reading).dueDate, reading.dueDate.confidence]).toEqual(['2027-01-14', 'low']);
+  expect(reading.dueDate.runnersUp.map(({ value }) => toIso(value))).toEqual(['2027-02-01']);
+});
+
+test('an earlier deadline on any bill makes the due date unsure', () => {
+  const { dueDate } = on6January('You must clear what you owe us by 14 January.\nDue date 1 February 2027');
+  expect(dueDate.confidence).toBe('low');
 });

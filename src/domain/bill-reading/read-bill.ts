@@ -24,12 +24,12 @@ export function readBill(page: Page, { today, locale }: ReadingContext): BillRea
   const dueDate = instalment
     ? fieldOf(instalment.day, printed.value === instalment.day, printed.runnersUp)
     : printed;
-  const { field: amountCents, nothingToPay } = readAmount(sheet, instalment);
+  const { field: amountCents, nothingToPay, inArrears } = readAmount(sheet, instalment);
   return {
     biller: readBiller(sheet),
     amountCents,
     // Where nothing is owed, the date may be that of a refund. Arrears fall due before the rest.
-    dueDate: nothingToPay || sheet.notices.has('cutOff') ? { ...dueDate, confidence: 'low' } : dueDate,
+    dueDate: nothingToPay || inArrears ? { ...dueDate, confidence: 'low' } : dueDate,
     flags: {
       farDate: dueDate.value !== null && Math.abs(dueDate.value - today) > YEAR,
       nothingToPay,

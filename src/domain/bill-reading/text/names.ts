@@ -20,8 +20,10 @@ const POSTCODE =
 /** What a recognizer makes of the emblem in front of a name. */
 const LOGO_SCRAPS = /^(?:\S{0,2}[^\wÀ-ž .&'’-]\S? |[^\wÀ-ž])+/;
 const SPACED_OUT = /^(?:[A-Z]{1,2} ){3,}[A-Z]{1,2}\b/;
+const INITIALS_AND_SURNAME = /^(?:[A-Z]\.? (?:& )?){1,3}[A-Z][A-Za-z'’-]{2,}$/;
 const SENTENCE = /^(?:[A-Za-z'’]+ [a-z'’]+,? [a-z]+,? [a-z]+ [a-z]|\d+[ .,/-]|\d{3})/;
-const TOWN_AND_STATE = /^[A-Za-z. ]{2,22}[, ] ?[A-Z]{2},? ?\d{5}/;
+const TOWN_AND_STATE =
+  /^[A-Za-z. ]{2,22}[, ] ?(?:[A-Z]{2},? ?(?:\d{5}|[A-Z]\d[A-Z] ?\d)|(?:NSW|VIC|QLD|WA|TAS|NT|ACT) \d{4}|SA 5\d{3})/;
 const HOST =
   /(?:[a-z\d-]{2,40}\.)(?:co\.|org\.|gov\.|com\.|net\.)?(?:com|net|org|gov|edu|coop|io|info|biz|us|uk|ca|au|nz|ie|in|de|at|ch|fr|be|nl|es|mx|eu)(?![a-z])/g;
 /** For names whose spaces were lost. */
@@ -71,7 +73,9 @@ function isCommon(word: string, depth = 0): boolean {
 export function onlyEndsName(text: string): boolean {
   const keys = text.split(' ').map(skeleton).filter(Boolean);
   const ends = (key: string) => trades.has(key) || legalForms.has(key);
-  return keys.some(ends) && keys.every((key) => ends(key) || common.has(key));
+  // "Your gas bill" and "Electricity account" are headings.
+  const isHeading = / [a-z]{4}/.test(text) || keys.some((key) => titles.has(key) || key === 'your');
+  return !isHeading && keys.some(ends) && keys.every((key) => ends(key) || common.has(key));
 }
 
 /** The name at the start of a piece of text, without what follows it. */
@@ -118,7 +122,7 @@ export function nameIn(source: string): Name | undefined {
     key,
     hasLegalForm: formAt > 0 || JOINED_LEGAL_FORM.test(text),
     hasTrade: untraded.length < own.length || endsInTrade(key),
-    isPerson: own.length <= 4 && own.some((word) => persons.has(word)),
+    isPerson: INITIALS_AND_SURNAME.test(text) || (own.length <= 4 && own.some((word) => persons.has(word))),
     plainness: (untraded.length - unusual.length) / own.length,
     distinct: unusual.some((word) => word.length > 1),
     prose:

@@ -36,7 +36,8 @@ export const AMOUNT_LABELS = {
     to be withdrawn, to be debited, to be drafted, direct debit amount, direct debit of, autopay amount,
     automatic payment of, automatic payment amount, draft amount, withdrawal amount, monthly payment,
     monthly direct debit, monthly premium, monthly instalment, monthly installment, budget amount due,
-    regular payment, scheduled payment,
+    regular payment, scheduled payment, we will withdraw, we'll withdraw, direct debit is, weekly payment,
+    weekly instalment, fortnightly payment, fortnightly instalment,
 
     importe a cargar, importe domiciliado, se cargara, cuota mensual,
 
@@ -92,8 +93,8 @@ export const AMOUNT_LABELS = {
 
   /** A whole policy, year or loan, which is seldom what falls due. */
   inFull: `pay in full, paid in full amount, full balance, policy balance, remaining balance, annual premium,
-    total for the year, annual charge, charge for the year, jahresbeitrag, prime annuelle, prima anual,
-    jaarpremie`,
+    total for the year, annual charge, charge for the year, balance for the year,
+    balance outstanding for the year, jahresbeitrag, prime annuelle, prima anual, jaarpremie`,
 
   owing: `due, to pay, payable, owing, owed, fallig, verschuldigd`,
   remainder: `balance, saldo, solde`,
@@ -107,9 +108,10 @@ export const AMOUNT_LABELS = {
   late: `after, if late, late amount, late payment amount, with penalty, with late, gross amount due, despues,
     con recargo, apres, nach dem, nach falligkeit, na vervaldatum`,
 
-  previous: `previous, prior, last, opening, forward, brought forward, past due, past due amount,
-    total past due, overdue, overdue amount, arrears, anterior, vencido, ultima factura, precedent,
+  previous: `previous, prior, last, opening, forward, brought forward, anterior, ultima factura, precedent,
     precedente, ancien, derniere facture, vorheriger, alter saldo, vormonat, letzte, letzten, vorig, vorige`,
+
+  overdue: `past due, past due amount, total past due, overdue, overdue amount, arrears, vencido`,
 
   subtotal: `subtotal, sub total, net total, total net, net amount, excl, excluding, ex vat, ex gst,
     before tax, before vat, base imponible, sin iva, sous total, total ht, montant ht, hors taxes, htva,
@@ -134,7 +136,8 @@ export const AMOUNT_LABELS = {
     bereits gezahlt, kreditlimit, reeds betaald, kredietlimiet`,
 
   /** Never what is owed, whatever stands beside it. */
-  beside: `principal, escrow, estimated annual, projected, projection, ytd, deferred, skonto, escompte`,
+  beside: `principal, escrow, estimated annual, estimated total, projected, projection, ytd, deferred, skonto,
+    escompte`,
 
   credit: `credit balance, in credit, credit amount, refund due, we owe you, your refund, total credit due,
     saldo a favor, a su favor, a devolver, en votre faveur, solde crediteur, trop percu, a rembourser,
@@ -148,6 +151,6 @@ export const AMOUNT_LABELS = {
   /** Phrases that only look like one of the above. */
   ignored: `due date, date due, payment due date, due to, payable to, pay to, ways to pay, how to pay,
     pay online, to pay by, if paid by, paid by, received by, council tax, property tax, tax invoice,
-    after discount, after insurance, after payments, after credits, after adjustments, last day,
+    after discount, after insurance, after payments, after credits, after adjustments, last day, if you pay,
     total du mois, a payer avant, a regler avant, te betalen voor, zu zahlen bis, fallig am`,
 };

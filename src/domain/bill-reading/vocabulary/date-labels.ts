@@ -29,6 +29,7 @@ export const DATE_LABELS = {
     we will collect, we'll collect, we will take, we'll take, we will debit, we'll charge, we will charge,
     to be withdrawn, to be drafted, scheduled for, scheduled to, on or after, on or just after,
     on or shortly after, debit your, charge your, from your account, from your bank, pre authorized,
+    we will withdraw, we'll withdraw, we will try again, we'll try again,
 
     fecha de cargo, fecha de cobro, fecha prevista de cargo, fecha prevista de cobro, se cargara,
     sera cargado, cargo en cuenta, fecha de adeudo,

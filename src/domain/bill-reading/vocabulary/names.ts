@@ -44,7 +44,8 @@ export const TRADES = `energy electric electricity power light gas water sewer u
   wireless mobile telecom telephone communications cable broadband fiber fibre networks media insurance
   assurance mutual casualty life health healthcare medical hospital clinic dental physicians pediatrics
   radiology veterinary pharmacy bank financial finance mortgage lending union council borough county city town
-  village township district authority municipal association cooperative properties property realty apartments
+  village township district shire authority
+  municipal association cooperative properties property realty apartments
   management housing lettings estates homes waste disposal sanitation sanitary recycling plumbing heating
   roofing repair repairs garage motors consulting solutions systems software group studio partners associates
   university college school academy fitness gym club center centre industries enterprises technologies
@@ -57,7 +58,7 @@ export const TITLES = `invoice bill statement receipt notice reminder estimate q
   avis rechnung mahnung abrechnung jahresabrechnung factuur nota jaarnota`;
 
 /** The words of labels and headings. A name has at least one word that is not here. */
-export const COMMON_WORDS = `a about account accounts activity actual additional address advice after all
+export const COMMON_WORDS = `a abn about account accounts activity actual additional address advice after all
   amount an and annual any are as at authorised authorized auto automatic available average balance bank be
   before below billed billing bills box budget business by call card care cash change charge charges check
   cheque class client code comments commercial conditions contact continued copy cost credit current

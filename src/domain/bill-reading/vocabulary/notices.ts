@@ -7,6 +7,7 @@ export const NOTICES = {
     will be collected, will be taken, will be debited, will be deducted, will be withdrawn, will be drafted,
     to be drafted, to be withdrawn, we will collect, we'll collect, we will take, we'll take, we will debit,
     you pay by direct debit, you're paying by direct debit, your direct debit, paid by bank draft,
+    we will withdraw, we'll withdraw, next direct debit,
 
     domiciliacion bancaria, domiciliado, se cargara, sera cargado, fecha de cargo, sera preleve, preleve le,
     montant preleve, abgebucht, buchen wir, wir buchen, eingezogen, afgeschreven, geincasseerd,
@@ -17,8 +18,14 @@ export const NOTICES = {
     rien a payer, facture d'avoir, creditnota, creditfactuur`,
 
   /** Such a letter has two amounts and two dates: the arrears, and the rest. */
-  cutOff: `disconnection notice, disconnect notice, shut off notice, termination notice, cancellation notice,
-    notice of disconnection, notice of cancellation, aviso de corte, avis de coupure, sperrandrohung`,
+  demand: `disconnection notice, disconnect notice, shut off notice, termination notice, cancellation notice,
+    notice of disconnection, notice of cancellation, suspension notice, reminder notice, final notice,
+    final reminder, overdue notice, past due notice, arrears notice, was returned by your bank,
+    was returned unpaid, payment was returned, payment was declined, payment failed, couldn't collect,
+    could not collect, were unable to collect, aviso de corte, avis de coupure, sperrandrohung`,
+
+  /** Its amount may be paid already. */
+  receipt: `payment confirmation, payment receipt`,
 
   onReceipt: `upon receipt, on receipt, due immediately, payable immediately, immediate payment, due now,
     pay immediately, cash on delivery, al contado, a la recepcion, pago inmediato, a reception, des reception,
