@@ -1,9 +1,8 @@
-/** Lower case, without accents, and with single spaces for punctuation: the form that word lists match. */
+import { plainText } from '../../plain-text';
+
+/** Plain text with single spaces for punctuation: the form that word lists match. */
 export function fold(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
+  return plainText(text)
     .replace(/[^a-z0-9\u00df-\u1fff\u3040-\ud7af]+/g, ' ')
     .trim();
 }
