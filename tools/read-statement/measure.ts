@@ -1,3 +1,5 @@
+import { type Day, dayOf, toIso } from '@/domain/calendar/day';
+import { toWorkingDay } from '@/domain/calendar/working-days';
 import { makeFormat } from '@/domain/format';
 import { readFile } from '@/domain/import/read-file';
 import { finish } from '@/domain/import/reading';
@@ -9,9 +11,39 @@ import { toCsv, toOfx } from './write-statement';
 // The figures in docs/importing.md.
 
 const SIZES = [25_000, 50_000, 100_000];
+const PAYEES = [2075, 8300];
 const RUNS = 3;
 
-/** The median processor time for ten years of one household, and for the same rows in half a year. */
+/** The median processor time. */
+function timeToRead(text: string, today: Day) {
+  const bytes = new TextEncoder().encode(text);
+  const options = { format: makeFormat('en-US', 'USD', today), holidays: null, answers: {} };
+  let found = 0;
+  const runs = Array.from({ length: RUNS }, () => {
+    const before = process.cpuUsage();
+    found = finish(readFile(bytes, options)).proposals.length;
+    const { user, system } = process.cpuUsage(before);
+    return Math.round((user + system) / 1000);
+  });
+  return { ms: runs.sort((a, b) => a - b)[RUNS >> 1], found };
+}
+
+/** Six months of nothing but monthly bills, each with its own name and paid on a working day. */
+function speedOfBillsAlone(payees: number) {
+  const rows = Array.from({ length: payees }, (_, index) => {
+    const name = [...String(index).padStart(4, '0')]
+      .map((digit) => `${'BDFGKLMNRT'[Number(digit)]}A`)
+      .join('');
+    return [1, 2, 3, 4, 5, 6].map((month) => {
+      const day = toWorkingDay(dayOf(2026, month, 1 + (index % 28)), 1, null);
+      return `${toIso(day)},${name} SERVICES,-${10 + (index % 190)}.50`;
+    });
+  }).flat();
+  const { ms, found } = timeToRead(['Date,Description,Amount', ...rows.sort()].join('\n'), dayOf(2026, 7, 1));
+  console.log(JSON.stringify({ payees, rows: rows.length, found, csvMs: ms }));
+}
+
+/** Ten years of one household, and the same number of rows in half a year. */
 function speed() {
   for (const days of [3650, 183]) {
     for (const size of SIZES) {
@@ -21,25 +53,16 @@ function speed() {
         (_, index, all) =>
           Math.floor(((index + 1) * size) / all.length) > Math.floor((index * size) / all.length),
       );
-      const options = { format: makeFormat('en-US', 'USD', made.end), holidays: null, answers: {} };
       const files = {
         csv: toCsv({ rows, region: 'GB' }),
         quotedCsv: toCsv({ rows, region: 'US' }),
         ofx: toOfx({ ...made, rows }),
       };
-      const times = Object.entries(files).map(([kind, text]) => {
-        const bytes = new TextEncoder().encode(text);
-        const runs = Array.from({ length: RUNS }, () => {
-          const before = process.cpuUsage();
-          finish(readFile(bytes, options));
-          const { user, system } = process.cpuUsage(before);
-          return Math.round((user + system) / 1000);
-        });
-        return [`${kind}Ms`, runs.sort((a, b) => a - b)[RUNS >> 1]];
-      });
+      const times = Object.entries(files).map(([kind, text]) => [`${kind}Ms`, timeToRead(text, made.end).ms]);
       console.log(JSON.stringify({ days, rows: rows.length, ...Object.fromEntries(times) }));
     }
   }
+  PAYEES.forEach(speedOfBillsAlone);
 }
 
 const [what, firstSeed, count] = process.argv.slice(2);

@@ -20,12 +20,15 @@ export function best<Item>(items: readonly Item[], scoreOf: (item: Item) => numb
 }
 
 export function commonest<Value>(values: readonly Value[]): Value | undefined {
+  if (values.every((value) => value === values[0])) return values[0];
   const groups = groupBy(values, (value) => value);
   return best(groups, (group) => group.length)?.[0];
 }
 
 export function count<Item>(items: readonly Item[], test: (item: Item, index: number) => unknown): number {
-  return items.reduce((total, item, index) => (test(item, index) ? total + 1 : total), 0);
+  let total = 0;
+  for (let index = 0; index < items.length; index++) if (test(items[index] as Item, index)) total++;
+  return total;
 }
 
 /** At most this many items, spread evenly, so that judging a file costs the same at any size. */
@@ -34,11 +37,12 @@ export function sample<Item>(items: readonly Item[], most: number): Item[] {
   return items.filter((_, index) => index % step === 0);
 }
 
-/** The same function, which works each text out once. */
-export function remembering<Result>(work: (text: string) => Result): (text: string) => Result {
-  const known = new Map<string, Result>();
-  return (text) => {
-    if (!known.has(text)) known.set(text, work(text));
-    return known.get(text) as Result;
+/** The same function, which works each key out once. */
+export function remembering<Result, Key = string>(work: (key: Key) => Result): (key: Key) => Result {
+  const known = new Map<Key, Result>();
+  return (key) => {
+    let result = known.get(key);
+    if (result === undefined && !known.has(key)) known.set(key, (result = work(key)));
+    return result as Result;
   };
 }

@@ -5,7 +5,6 @@ import { splitByDayOfMonth } from './split-payments';
 import type { Day } from '../../calendar/day';
 import type { HolidayRegion } from '../../calendar/working-days';
 import { MAX_NAME_LENGTH, type Series } from '../../records';
-import { ruleDates } from '../../series/rule';
 import { anyWord, fold } from '../cells/fold';
 import { commonest, groupBy, remembering } from '../collections';
 import type { Proposal } from '../proposal';
@@ -135,7 +134,7 @@ function fitsOfFamily(all: Transaction[], search: Search): Fit[] {
     return recent.length >= ENOUGH_RECENT ? recent : payments;
   };
   const payees = groupBy(all, search.nameOf).map(lately);
-  if (payees.length === 1) return fitsOfPayee(lately(all), search);
+  if (payees.length === 1) return fitsOfPayee(payees[0] ?? [], search);
 
   const whole = convincingFit(lately(all), 'all', search);
   const isOnePayee =
@@ -148,14 +147,13 @@ function fitsOfFamily(all: Transaction[], search: Search): Fit[] {
 
 /** The words that all of its spellings begin with. */
 function nameOf({ payments }: Fit, search: Search): string {
-  const [latest = [], ...others] = payments
-    .slice(-6)
-    .reverse()
-    .map((it) => search.nameOf(it).split(' '));
+  const names = payments.map(search.nameOf);
+  const spellings = new Set(names.slice(-6).reverse());
+  const [latest = [], ...others] = [...spellings].map((name) => name.split(' '));
   const differs = latest.findIndex((word, index) =>
     others.some((it) => fold(it[index] ?? '') !== fold(word)),
   );
-  const name = differs > 0 ? latest.slice(0, differs).join(' ') : commonest(payments.map(search.nameOf));
+  const name = differs > 0 ? latest.slice(0, differs).join(' ') : commonest(names);
   return name || (search.kind === 'bill' ? 'Regular payment' : 'Pay');
 }
 
@@ -165,8 +163,7 @@ function propose(fit: Fit, search: Search): Proposal[] {
   if (kind === 'income' && !mayBePay(payments)) return [];
 
   const lateness = Math.max(1, ...fit.offsets);
-  const unpaid = ruleDates(fit.rule, holidays, { through: end }).filter((date) => date > lastDate);
-  const missed = unpaid.filter((date) => date + lateness < end);
+  const missed = fit.dates.filter((date) => date > lastDate && date + lateness < end);
   const daysSinceMissed = end - (missed[0] ?? end);
   const hasStopped = missed.length >= (period < 10 ? 3 : 2) || daysSinceMissed > 45;
   const isLapsed = daysSinceMissed > STILL_DUE_DAYS;

@@ -1,13 +1,12 @@
-import { civil, type Day, dayOf, weekday } from '../../calendar/day';
+import { type Candidate, MONTH, type RuleBook, ruleBook, type Schedule } from './rule-book';
+import { type Day, weekday } from '../../calendar/day';
 import type { HolidayRegion } from '../../calendar/working-days';
 import type { Repeat, Rule, Series } from '../../records';
-import { ruleDates } from '../../series/rule';
 import { commonest, count } from '../collections';
 import type { Transaction } from '../statement/statement';
 
 /** A rule, and the payments that fall on its dates. */
-export interface Fit {
-  rule: Rule & { repeat: Repeat };
+export interface Fit extends Schedule {
   /** The usual days between payments. */
   period: number;
   payments: Transaction[];
@@ -20,8 +19,6 @@ export interface Fit {
   score: number;
 }
 
-type Candidate = Pick<Fit['rule'], 'first' | 'repeat'>;
-
 interface Cadence {
   period: number;
   /** How far a payment may be from its date. */
@@ -30,7 +27,6 @@ interface Cadence {
   twice?: true;
 }
 
-const MONTH = 365.25 / 12;
 const weeks = (every: number, slack: number): Cadence => ({
   period: every * 7,
   slack,
@@ -55,8 +51,6 @@ const CADENCES: Cadence[] = [
   { period: 365.25, slack: 10, repeat: { every: 1, unit: 'year' } },
 ];
 const SHIFTS: Rule['shift'][] = ['none', 'later', 'earlier'];
-/** A weekend moves a date by up to this many days. */
-const SHIFT_REACH = 2;
 const WIDEST_SLACK = Math.max(...CADENCES.map(({ slack }) => slack));
 
 /** A cheap test that spares nearly every shop the search for a rule. */
@@ -65,51 +59,41 @@ function isPlausible(days: Day[], { period, slack, twice }: Cadence): boolean {
   const dates = span / period + 1;
   if (days.length > (dates + 0.5) * 1.35 || days.length < dates * 0.6 || (twice && days.length < 4))
     return false;
-  const isFollowed = (day: Day, index: number) =>
-    days.slice(index + 1, index + 4).some((later) => Math.abs(later - day - period) <= slack + 1.5);
+  const isFollowed = (day: Day, index: number) => {
+    for (let later = index + 1; later <= index + 3; later++) {
+      if (Math.abs((days[later] ?? Infinity) - day - period) <= slack + 1.5) return true;
+    }
+    return false;
+  };
   return count(days, isFollowed) >= Math.max(1, (days.length - 1) * 0.45);
 }
 
 /** The dates of the month that the payments fall on, then those that a shift could have moved there. */
-function datesOfMonth(days: Day[]): number[] {
-  const seen = days.map((day) => civil(day).date);
+function datesOfMonth(days: Day[], { dateOf, weekendNear }: RuleBook): number[] {
+  const seen = days.map(dateOf);
   const monthEnd = seen.some((date) => date >= 28) ? [31] : [];
-  const dates = new Set([...monthEnd, commonest(seen) ?? 1, ...seen]);
-  for (const day of days) {
-    for (let near = day - SHIFT_REACH; near <= day + SHIFT_REACH; near++)
-      if (weekday(near) % 6 === 0) dates.add(civil(near).date);
-  }
-  return [...dates];
+  return [...new Set(monthEnd.concat(commonest(seen) ?? 1, seen, ...days.map(weekendNear)))];
 }
 
-/** Rules without a shift that start before the first payment. */
-function candidates(days: Day[], { repeat, period, twice }: Cadence): Candidate[] {
-  const [start = 0] = days;
+/** Rules that start before the first payment. */
+function candidates(days: Day[], cadence: Cadence, book: RuleBook): Candidate[] {
+  const { repeat, period, twice } = cadence;
+  const start = days[0] ?? 0;
   if (repeat.unit === 'week') {
     const phases = new Set(days.map((day) => (day - start) % period));
-    return [...phases].map((phase) => ({ first: start + phase - 2 * period, repeat }));
+    return [...phases].map((phase) => book.weekly(repeat)(start + phase - 2 * period));
   }
-  const { year, month, date } = civil(start);
-  const step = repeat.unit === 'year' ? 12 : repeat.every;
-  // The engine keeps a first date as it is given, so it lies well before the payments, in their cycle.
-  const from = (on: Repeat['on'], near: number) => {
-    const nearestMonth = month + Math.round((date - near) / MONTH);
-    return { first: dayOf(year, nearestMonth - step, Math.min(near, 28)), repeat: { ...repeat, on } };
-  };
-  const dates = datesOfMonth(days.slice(-8));
+  const monthly = book.monthly(repeat)(start);
+  const dates = datesOfMonth(days.slice(-8), book);
   if (twice) {
-    const pairs = dates.flatMap((early) =>
-      dates.filter((late) => Math.abs(late - early - 15) <= 2).map((late) => [early, late]),
+    return dates.flatMap((early) =>
+      dates.filter((late) => Math.abs(late - early - 15) <= 2).map(monthly.onDates(early)),
     );
-    return pairs.map((pair) => from({ dates: pair }, pair[0] ?? 1));
   }
-  const rules = dates.map((it) => from({ dates: [it] }, it));
+  const rules = dates.map(monthly.onDate);
   const usual = commonest(days.map(weekday)) ?? 0;
-  if (days.length >= 4 && count(days, (day) => weekday(day) === usual) >= days.length * 0.8) {
-    for (const nth of [1, 2, 3, 4, -1] as const)
-      rules.push(from({ nth, weekday: usual }, nth < 0 ? 27 : nth * 7 - 3));
-  }
-  return rules;
+  const keepsWeekday = days.length >= 4 && count(days, (day) => weekday(day) === usual) >= days.length * 0.8;
+  return keepsWeekday ? [...rules, ...monthly.onWeekday(usual)] : rules;
 }
 
 /** How well the payments fall on a rule's dates. It gives up as soon as it cannot reach `toBeat`. */
@@ -119,9 +103,10 @@ function measure(
   all: Transaction[],
   kind: Series['kind'],
   toBeat: number,
-): Omit<Fit, 'rule' | 'period'> | undefined {
+): Omit<Fit, keyof Schedule | 'period'> | undefined {
   const usualCents = all[all.length >> 1]?.cents ?? 0;
-  const [payments, offsets]: [Transaction[], number[]] = [[], []];
+  const payments: Transaction[] = [];
+  const offsets: number[] = [];
   let next = 0;
   let gap = 0;
   let cost = 0;
@@ -157,20 +142,9 @@ function measure(
 /** The rule that explains these payments best, if any is plausible. They are oldest first. */
 export type FitSchedule = (payments: Transaction[], kind: Series['kind']) => Fit | undefined;
 
-/** For one file, whose last day is `end`. Its payees try the same rules, so their dates are worked out once. */
+/** For one file, whose last day is `end`. */
 export function scheduleFitter(holidays: HolidayRegion | null, end: Day): FitSchedule {
-  const known = new Map<string, Day[]>();
-  function datesOf({ first, repeat }: Candidate, period: number, shift: Rule['shift']): Day[] {
-    const { on } = repeat;
-    const key = `${first} ${period} ${shift} ${on && ('dates' in on ? on.dates : `${on.nth} ${on.weekday}`)}`;
-    let dates = known.get(key);
-    if (!dates) {
-      dates = ruleDates({ first, repeat, shift }, holidays, { through: end + WIDEST_SLACK }).slice(1);
-      known.set(key, dates);
-    }
-    return dates;
-  }
-
+  const book = ruleBook(holidays, end + WIDEST_SLACK);
   return (payments, kind) => {
     const days = payments.map(({ day }) => day);
     let top: Fit | undefined;
@@ -180,12 +154,12 @@ export function scheduleFitter(holidays: HolidayRegion | null, end: Day): FitSch
     for (const cadence of CADENCES) {
       if (!isPlausible(days, cadence)) continue;
       const { period, slack } = cadence;
-      const rules = candidates(days, cadence);
+      const rules = candidates(days, cadence, book);
       for (const shift of shifts) {
         for (const rule of rules) {
-          const toBeat = top ? top.score + 1e-6 : -Infinity;
-          const fit = measure(datesOf(rule, period, shift), slack, payments, kind, toBeat);
-          if (fit) top = { ...fit, rule: { ...rule, shift }, period };
+          const schedule = rule(shift);
+          const fit = measure(schedule.dates, slack, payments, kind, top ? top.score + 1e-6 : -Infinity);
+          if (fit) top = Object.assign(fit, schedule, { period });
           if (fit?.score === payments.length) return top;
         }
       }

@@ -18,9 +18,13 @@ export function says(
   words: RegExp,
   where: 'anywhere' | 'payee' = 'anywhere',
 ): boolean {
-  const latest = payments.slice(-3);
-  const textOf = ({ payee, details }: Transaction) => fold(where === 'payee' ? payee : `${payee} ${details}`);
-  return count(latest, (payment) => words.test(textOf(payment))) > latest.length / 2;
+  const texts = payments
+    .slice(-3)
+    .map(({ payee, details }) => (where === 'payee' ? payee : `${payee} ${details}`));
+  const has = (text = '') => words.test(fold(text));
+  // Two alike are most of three.
+  if (texts.length > 1 && texts[0] === texts[1]) return has(texts[0]);
+  return count(texts, has) > texts.length / 2;
 }
 
 /** The same amount each time, but for a change of price now and then. */
@@ -62,7 +66,7 @@ export function isConvincing(fit: Fit, outOf: number, kind: Series['kind'], sele
     if (isNamed) return found > 2 || spread < 1.5;
     return found >= (steady ? 3 : 4) && drift <= 1 && spread < 3;
   }
-  if (says(payments, SHOPPING) && !isNamed) {
+  if (!isNamed && says(payments, SHOPPING)) {
     // A shop can sell a subscription too, but then it charges the same amount on the dot.
     return steady && !isFrequent && found >= 4 && drift <= 0.5 && !says(payments, /\b(?:atm|cash)\b/);
   }
