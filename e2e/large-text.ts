@@ -2,14 +2,14 @@
 
 /**
  * Does what a phone's 200% text setting does, and returns the way back. A browser ignores the limits that
- * a text sets on its own growth, so they are read from React's tree and applied as a phone would.
+ * a text sets on its own growth, so they are read from the page, or for an input from React's tree.
  */
 export function doubleText() {
   const sizes = [];
   function visit(fiber, inherited: number) {
     for (; fiber; fiber = fiber.sibling) {
-      const { allowFontScaling, maxFontSizeMultiplier = inherited } = fiber.memoizedProps ?? {};
-      const scale = allowFontScaling === false ? 1 : Math.min(2, maxFontSizeMultiplier);
+      const { maxFontSizeMultiplier, 'data-most-scale': mostScale } = fiber.memoizedProps ?? {};
+      const scale = Math.min(2, mostScale ?? maxFontSizeMultiplier ?? inherited);
       const element = fiber.stateNode;
       if (element instanceof HTMLElement && element.matches('[dir], span, input, textarea')) {
         const { fontSize, lineHeight } = getComputedStyle(element);

@@ -56,9 +56,58 @@
       :focus-visible {
         outline-offset: -2px;
       }
-      /* A tab that is not shown stays in the page, where the keyboard would still reach it. */
+      /* React Native's defaults, for src/components/host. :where lets any style override them. */
+      :where(.box) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        box-sizing: border-box;
+        min-width: 0;
+        min-height: 0;
+        border: 0 solid;
+      }
+      :where(button.box) {
+        align-items: stretch;
+        margin: 0;
+        padding: 0;
+        border-radius: 14px;
+        background: none;
+        color: inherit;
+        font: inherit;
+        text-align: start;
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      /* A tint, as dimming would give the button a layer and lay the page out before the tap is answered. */
+      button.box:active {
+        background-image: linear-gradient(#8090883d, #8090883d);
+      }
+      button.box:disabled {
+        opacity: 0.6;
+      }
+      .scroller {
+        flex: 1 1 auto;
+        overflow: hidden auto;
+      }
+      :where(.words) {
+        min-width: 0;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      .clamped {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        overflow: hidden;
+      }
+      /* A screen that is not shown keeps its layout for the way back, out of the keyboard's reach. */
       [aria-hidden='true'] [role='main'] {
-        visibility: hidden;
+        content-visibility: hidden;
+      }
+      @supports not (content-visibility: hidden) {
+        [aria-hidden='true'] [role='main'] {
+          visibility: hidden;
+        }
       }
       @media (prefers-color-scheme: dark) {
         body {

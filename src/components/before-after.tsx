@@ -1,10 +1,10 @@
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Cents } from '@/domain/money/money-format';
 
 import { Amount } from './amount';
 import { useFormat } from './format';
-import { Line } from './stack';
+import { Column, Line } from './stack';
 import { Text } from './text';
 
 interface Props {
@@ -18,14 +18,19 @@ export function BeforeAfter({ label, before, after }: Props) {
   const format = useFormat();
   return (
     <Line accessible spread wrap gap="xs" testID={label}>
-      <Text color="muted" style={{ flexShrink: 1 }}>
+      <Text color="muted" style={styles.shrink}>
         {label}
       </Text>
       {/* Two texts, as one would break between a minus sign and its amount. */}
-      <View style={{ flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 }}>
+      <Column style={[styles.amounts, styles.shrink]}>
         {after !== undefined && <Text color="muted">{`${format.money(before)} → `}</Text>}
         <Amount cents={after ?? before} />
-      </View>
+      </Column>
     </Line>
   );
 }
+
+const styles = StyleSheet.create({
+  amounts: { flexDirection: 'row', flexWrap: 'wrap' },
+  shrink: { flexShrink: 1 },
+});

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type Glyph, Icon } from './icon';
+import { Column } from './stack';
 import { Text } from './text';
-import { type ColorName, radius, space, TARGET, useColors } from './theme';
+import { type ColorName, radius, space, TARGET } from './theme';
 import { Touchable } from './touchable';
 
 const KINDS = {
@@ -10,8 +11,8 @@ const KINDS = {
   secondary: { ground: 'well', ink: 'text' },
   soft: { ground: 'softAccent', ink: 'accent' },
   danger: { ground: 'negativeGround', ink: 'negative' },
-  plain: { ground: null, ink: 'accent' },
-} satisfies Record<string, { ground: ColorName | null; ink: ColorName }>;
+  plain: { ground: undefined, ink: 'accent' },
+} satisfies Record<string, { ground: ColorName | undefined; ink: ColorName }>;
 
 interface Props {
   label: string;
@@ -27,17 +28,12 @@ interface Props {
 }
 
 export function Button({ label, kind = 'primary', glyph, grow, compact, spokenLabel, ...rest }: Props) {
-  const colors = useColors();
   const { ground, ink } = KINDS[kind];
   return (
     <Touchable
       aria-label={spokenLabel}
-      style={[
-        styles.button,
-        !compact && styles.full,
-        grow && styles.grow,
-        ground && { backgroundColor: colors[ground] },
-      ]}
+      ground={ground}
+      style={[styles.button, !compact && styles.full, grow && styles.grow]}
       {...rest}
     >
       {glyph && <Icon glyph={glyph} color={ink} size={19} />}
@@ -57,12 +53,15 @@ interface IconButtonProps {
 }
 
 export function IconButton({ label, glyph, onPress, color = 'text', ring }: IconButtonProps) {
-  const colors = useColors();
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.centered}>
-      <View style={[styles.centered, ring && [styles.ring, { borderColor: colors[color] }]]}>
-        <Icon glyph={glyph} color={color} size={ring ? 19 : 22} />
-      </View>
+      {ring ? (
+        <Column edge={color} style={[styles.centered, styles.ring]}>
+          <Icon glyph={glyph} color={color} size={19} />
+        </Column>
+      ) : (
+        <Icon glyph={glyph} color={color} />
+      )}
     </Touchable>
   );
 }

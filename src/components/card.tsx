@@ -1,13 +1,13 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Column, Line } from './stack';
 import { Heading, Text } from './text';
-import { radius, space, useColors } from './theme';
+import { radius, space } from './theme';
 
 export function Card({ children }: { children: ReactNode }) {
   return (
-    <Column gap="m" style={{ backgroundColor: useColors().card, borderRadius: radius.l, padding: space.l }}>
+    <Column gap="m" ground="card" style={styles.card}>
       {children}
     </Column>
   );
@@ -15,18 +15,10 @@ export function Card({ children }: { children: ReactNode }) {
 
 /** One row's share of a card, for lists too long to draw whole. */
 export function CardSlice({ first, last, children }: { first: boolean; last: boolean; children: ReactNode }) {
-  const { card, line } = useColors();
   return (
-    <View
-      style={[
-        styles.slice,
-        { backgroundColor: card, borderColor: line },
-        first && styles.first,
-        last && styles.last,
-      ]}
-    >
+    <Column ground="card" edge="line" style={[styles.slice, first && styles.first, last && styles.last]}>
       {children}
-    </View>
+    </Column>
   );
 }
 
@@ -34,13 +26,13 @@ export function CardSlice({ first, last, children }: { first: boolean; last: boo
 export function Rows({ children }: { children: ReactNode }) {
   const rows = Children.toArray(children);
   return (
-    <View>
+    <Column>
       {Children.map(rows, (row, index) => (
         <CardSlice first={index === 0} last={index === rows.length - 1}>
           {row}
         </CardSlice>
       ))}
-    </View>
+    </Column>
   );
 }
 
@@ -63,6 +55,7 @@ export function Section({ title, aside, children }: { title: string; aside?: str
 }
 
 const styles = StyleSheet.create({
+  card: { borderRadius: radius.l, padding: space.l },
   slice: { borderTopWidth: 1, overflow: 'hidden' },
   first: { borderTopWidth: 0, borderTopLeftRadius: radius.l, borderTopRightRadius: radius.l },
   last: { borderBottomLeftRadius: radius.l, borderBottomRightRadius: radius.l },

@@ -1,11 +1,12 @@
-import { type AccessibilityProps, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import type { Spoken } from './host/host-props';
 import { type Glyph, Icon } from './icon';
 import { Text } from './text';
-import { radius, space, useColors } from './theme';
+import { radius, space } from './theme';
 import { Touchable } from './touchable';
 
-interface Props extends AccessibilityProps {
+interface Props extends Spoken {
   label: string;
   onPress: () => void;
   chosen?: boolean;
@@ -13,13 +14,14 @@ interface Props extends AccessibilityProps {
 }
 
 export function Chip({ label, chosen, trailing, ...rest }: Props) {
-  const colors = useColors();
   const ink = chosen ? 'accent' : 'text';
-  const ground = chosen
-    ? { backgroundColor: colors.softAccent, borderColor: colors.accent }
-    : { backgroundColor: colors.card, borderColor: colors.line };
   return (
-    <Touchable style={[styles.chip, ground]} {...rest}>
+    <Touchable
+      ground={chosen ? 'softAccent' : 'card'}
+      edge={chosen ? 'accent' : 'line'}
+      style={styles.chip}
+      {...rest}
+    >
       <Text variant="label" color={ink} style={styles.label}>
         {label}
       </Text>

@@ -1,21 +1,22 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { civil, type Day } from '@/domain/calendar/day';
 import { shortMonthName } from '@/domain/calendar/day-format';
 
+import { Column } from './stack';
 import { Text } from './text';
 
 export function DateBadge({ day, late }: { day: Day; late?: boolean }) {
   const { month, date } = civil(day);
   return (
-    <View style={styles.badge}>
+    <Column style={styles.badge}>
       <Text variant="caption" color={late ? 'negative' : 'muted'} style={styles.month}>
         {shortMonthName(month)}
       </Text>
       <Text variant="strong" color={late ? 'negative' : 'text'} style={styles.date}>
         {date}
       </Text>
-    </View>
+    </Column>
   );
 }
 

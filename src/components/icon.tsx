@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
 
+import { Column } from './stack';
 import { type ColorName, useColors } from './theme';
 
 /** Import each from `lucide-react-native/icons/…`: the package's index would bundle them all. */
@@ -17,8 +17,8 @@ export function Icon({
   size?: number;
 }) {
   return (
-    <View aria-hidden>
+    <Column aria-hidden>
       <Shape color={useColors()[color]} size={size} strokeWidth={1.9} />
-    </View>
+    </Column>
   );
 }

@@ -1,14 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { type ColorName, radius, useColors } from './theme';
+import { Column } from './stack';
+import { type ColorName, radius } from './theme';
 
 /** A share drawn as a bar. It is decoration: the words beside it give the figures. */
 export function Meter({ share, color = 'accent' }: { share: number; color?: ColorName }) {
-  const colors = useColors();
   return (
-    <View aria-hidden style={[styles.bar, { backgroundColor: colors.well }]}>
-      <View style={[styles.bar, { backgroundColor: colors[color], width: `${Math.min(1, share) * 100}%` }]} />
-    </View>
+    <Column aria-hidden ground="well" style={styles.bar}>
+      <Column ground={color} style={[styles.bar, { width: `${Math.min(1, share) * 100}%` }]} />
+    </Column>
   );
 }
 

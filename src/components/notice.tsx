@@ -3,13 +3,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Phrase } from '@/domain/phrase';
 
 import { type Glyph, Icon } from './icon';
 import { Column, Line } from './stack';
 import { PhraseText, Text } from './text';
-import { type ColorName, radius, space, useColors } from './theme';
+import { type ColorName, radius, space } from './theme';
 
 const TONES = {
   good: { ground: 'softAccent', ink: 'accent', glyph: CircleCheck },
@@ -28,13 +29,8 @@ interface Props {
 
 export function Notice({ tone, text, detail, children }: Props) {
   const { ground, ink, glyph } = TONES[tone];
-  const backgroundColor = useColors()[ground];
   return (
-    <Line
-      gap="s"
-      role={tone === 'error' ? 'alert' : undefined}
-      style={{ backgroundColor, alignItems: 'flex-start', borderRadius: radius.m + 2, padding: space.m }}
-    >
+    <Line gap="s" role={tone === 'error' ? 'alert' : undefined} ground={ground} style={styles.notice}>
       <Icon glyph={glyph} color={ink} size={20} />
       <Column gap="xs" grow>
         <PhraseText phrase={typeof text === 'string' ? [text] : text} variant="small" color={ink} />
@@ -48,3 +44,7 @@ export function Notice({ tone, text, detail, children }: Props) {
     </Line>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { alignItems: 'flex-start', borderRadius: radius.m + 2, padding: space.m },
+});

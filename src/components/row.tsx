@@ -1,14 +1,15 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { type AccessibilityProps, PixelRatio, StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 
+import type { Spoken } from './host/host-props';
 import { Icon } from './icon';
-import { Line } from './stack';
+import { Column, Line } from './stack';
 import { Text } from './text';
 import { type ColorName, space } from './theme';
 import { Touchable } from './touchable';
 
-interface Props extends AccessibilityProps {
+interface Props extends Spoken {
   title: string;
   titleColor?: ColorName;
   detail?: string;
@@ -38,10 +39,10 @@ export function Row(props: Props) {
   } = props;
   const content = (
     <>
-      <View style={styles.middle}>
-        <View style={[styles.start, leading ? styles.withLeading : null]}>
+      <Column style={styles.middle}>
+        <Column style={[styles.start, leading ? styles.withLeading : null]}>
           {leading}
-          <View style={styles.words}>
+          <Column style={styles.words}>
             <Text variant="strong" color={titleColor}>
               {title}
             </Text>
@@ -50,10 +51,10 @@ export function Row(props: Props) {
                 {detail}
               </Text>
             ) : null}
-          </View>
-        </View>
+          </Column>
+        </Column>
         {typeof value === 'string' ? <Text color="muted">{value}</Text> : value}
-      </View>
+      </Column>
       {trailing === true ? <Icon glyph={ChevronRight} color="muted" size={18} /> : trailing}
     </>
   );
@@ -65,7 +66,7 @@ export function Row(props: Props) {
           {content}
         </Touchable>
       ) : (
-        <View style={style}>{content}</View>
+        <Column style={style}>{content}</Column>
       )}
       {action}
     </Line>

@@ -1,13 +1,15 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './button';
 import { CardSlice } from './card';
+import { AboveKeyboard, Scroller } from './host/host';
+import { usePaints } from './paint';
 import { Column, Line } from './stack';
 import { Heading } from './text';
-import { column, space, useColors } from './theme';
+import { column, space } from './theme';
 
 interface FrameProps {
   title?: string;
@@ -24,11 +26,7 @@ interface FrameProps {
 export function Frame({ title, onBack, action, footer, children }: FrameProps) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView
-      role="main"
-      behavior="padding"
-      style={[styles.fill, { backgroundColor: useColors().background }]}
-    >
+    <AboveKeyboard role="main" style={[styles.fill, usePaints().grounds.background]}>
       <TopInset />
       {onBack && (
         <Line wrap gap="xs" style={[column, styles.bar]}>
@@ -45,12 +43,12 @@ export function Frame({ title, onBack, action, footer, children }: FrameProps) {
           {footer}
         </Column>
       ) : null}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
 function TopInset() {
-  return <View style={{ height: useSafeAreaInsets().top }} />;
+  return <Column style={{ height: useSafeAreaInsets().top }} />;
 }
 
 function LargeTitle({ title, onBack, action }: FrameProps) {
@@ -68,13 +66,10 @@ function LargeTitle({ title, onBack, action }: FrameProps) {
 export function Screen({ children, ...frame }: FrameProps) {
   return (
     <Frame {...frame}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[column, styles.content, styles.spaced]}
-      >
+      <Scroller contentStyle={[column, styles.content, styles.spaced]}>
         <LargeTitle {...frame} />
         {children}
-      </ScrollView>
+      </Scroller>
     </Frame>
   );
 }

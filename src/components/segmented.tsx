@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Column } from './stack';
 import { Text } from './text';
-import { radius, space, useColors } from './theme';
+import { radius, space } from './theme';
 import { Touchable } from './touchable';
 
 export interface Choices<Value> {
@@ -12,11 +13,10 @@ export interface Choices<Value> {
 }
 
 export function Segmented<Value>({ label, options, value, onChange }: Choices<Value>) {
-  const colors = useColors();
   // Equal shares, until large text needs more and the segments wrap.
   const minWidth = `${Math.floor(100 / options.length)}%` as const;
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.well }]}>
+    <Column role="radiogroup" aria-label={label} ground="well" style={styles.track}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -25,11 +25,9 @@ export function Segmented<Value>({ label, options, value, onChange }: Choices<Va
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              { minWidth, borderColor: colors.well },
-              chosen && { backgroundColor: colors.card },
-            ]}
+            ground={chosen ? 'card' : undefined}
+            edge="well"
+            style={[styles.segment, { minWidth }]}
           >
             <Text variant={chosen ? 'label' : 'small'} color={chosen ? 'text' : 'muted'} center>
               {option.label}
@@ -37,7 +35,7 @@ export function Segmented<Value>({ label, options, value, onChange }: Choices<Va
           </Touchable>
         );
       })}
-    </View>
+    </Column>
   );
 }
 

@@ -1,11 +1,15 @@
-import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Phrase } from '@/domain/phrase';
 
+import { drawWords } from './host/host';
+import type { WordsProps } from './host/host-props';
+import { usePaints } from './paint';
 import { styleTable } from './style-table';
-import { type ColorName, fontFamily, MAX_TEXT_SCALE, palettes, type, useScheme } from './theme';
+import { type ColorName, fontFamily, MAX_TEXT_SCALE, type } from './theme';
 
-export interface Props extends TextProps {
+export interface Props extends WordsProps {
   variant?: keyof typeof type;
   color?: ColorName;
   center?: boolean;
@@ -21,16 +25,13 @@ const scaleFor = (text: unknown) =>
   typeof text === 'string' && LONG_AMOUNT.test(text) ? TIGHT_SCALE : MAX_TEXT_SCALE;
 
 export function Text({ variant = 'body', color = 'text', center, style, children, ...rest }: Props) {
-  const ink = inks[useScheme()][color];
-  return (
-    <NativeText
-      maxFontSizeMultiplier={variant === 'title' || variant === 'heading' ? TIGHT_SCALE : scaleFor(children)}
-      style={[variants[variant], ink, center && styles.center, style]}
-      {...rest}
-    >
-      {typeof children === 'string' ? keepSigns(children) : children}
-    </NativeText>
-  );
+  const { inks } = usePaints();
+  return drawWords({
+    maxFontSizeMultiplier: variant === 'title' || variant === 'heading' ? TIGHT_SCALE : scaleFor(children),
+    style: [variants[variant], inks[color], center && styles.center, style],
+    children: typeof children === 'string' ? keepSigns(children) : children,
+    ...rest,
+  });
 }
 
 export function Heading({ level = 2, ...rest }: Props & { level?: 1 | 2 }) {
@@ -45,18 +46,14 @@ export function PhraseText({ phrase, ...rest }: Props & { phrase: Phrase }) {
         typeof part === 'string' ? (
           part
         ) : (
-          <NativeText key={index} style={styles.bold}>
-            {keepSigns(` ${part.strong}`).slice(1)}
-          </NativeText>
+          <Fragment key={index}>
+            {drawWords({ style: styles.bold, children: keepSigns(` ${part.strong}`).slice(1) })}
+          </Fragment>
         ),
       )}
     </Text>
   );
 }
 
-const variants = styleTable(type, (variant) => ({ ...variant, fontFamily, minWidth: 0 }));
-const inks = {
-  light: styleTable(palettes.light, (color) => ({ color })),
-  dark: styleTable(palettes.dark, (color) => ({ color })),
-};
+const variants = styleTable(type, (variant) => ({ ...variant, fontFamily }));
 const styles = StyleSheet.create({ center: { textAlign: 'center' }, bold: { fontWeight: '700' } });

@@ -1,12 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './button';
-import { Line } from './stack';
+import { Column, Line } from './stack';
 import { Text } from './text';
-import { column, radius, space, useColors } from './theme';
+import { column, radius, space } from './theme';
 import { Touchable } from './touchable';
 
 export interface Toast {
@@ -26,7 +26,6 @@ export const useToast = () => use(ToastContext);
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
-  const colors = useColors();
   const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
@@ -42,13 +41,9 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={setToast}>
       {children}
-      <View role="status" aria-live="polite" style={[styles.layer, { bottom: bottom + LIFT }]}>
+      <Column role="status" aria-live="polite" style={[styles.layer, { bottom: bottom + LIFT }]}>
         {toast && (
-          <Line
-            wrap
-            gap="xs"
-            style={[column, styles.toast, { backgroundColor: colors[toast.isError ? 'negative' : 'text'] }]}
-          >
+          <Line wrap gap="xs" ground={toast.isError ? 'negative' : 'text'} style={[column, styles.toast]}>
             <Text variant="small" color="background" style={styles.text}>
               {toast.text}
             </Text>
@@ -70,7 +65,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
             </Line>
           </Line>
         )}
-      </View>
+      </Column>
     </ToastContext>
   );
 }

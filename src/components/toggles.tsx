@@ -1,10 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from './icon';
 import { Row } from './row';
-import { radius, useColors } from './theme';
+import { Column } from './stack';
+import { radius } from './theme';
 
 interface Props {
   title: string;
@@ -15,11 +16,6 @@ interface Props {
 
 /** The whole row is the switch, so that it is one large target with one label. */
 export function SwitchRow({ title, detail, value, onChange }: Props) {
-  const colors = useColors();
-  const track = {
-    backgroundColor: value ? colors.accent : colors.outline,
-    alignItems: value ? 'flex-end' : 'flex-start',
-  } as const;
   return (
     <Row
       role="switch"
@@ -28,19 +24,15 @@ export function SwitchRow({ title, detail, value, onChange }: Props) {
       detail={detail}
       onPress={() => onChange(!value)}
       trailing={
-        <View style={[styles.track, track]}>
-          <View style={[styles.thumb, { backgroundColor: colors.card }]} />
-        </View>
+        <Column ground={value ? 'accent' : 'outline'} style={[styles.track, value && styles.on]}>
+          <Column ground="card" style={styles.thumb} />
+        </Column>
       }
     />
   );
 }
 
 export function CheckRow({ title, detail, value, onChange, aside }: Props & { aside?: ReactNode }) {
-  const colors = useColors();
-  const box = value
-    ? { backgroundColor: colors.accent, borderColor: colors.accent }
-    : { borderColor: colors.outline };
   return (
     <Row
       role="checkbox"
@@ -50,7 +42,9 @@ export function CheckRow({ title, detail, value, onChange, aside }: Props & { as
       value={aside}
       onPress={() => onChange(!value)}
       leading={
-        <View style={[styles.box, box]}>{value && <Icon glyph={Check} color="onAccent" size={17} />}</View>
+        <Column ground={value ? 'accent' : undefined} edge={value ? 'accent' : 'outline'} style={styles.box}>
+          {value && <Icon glyph={Check} color="onAccent" size={17} />}
+        </Column>
       }
     />
   );
@@ -58,6 +52,7 @@ export function CheckRow({ title, detail, value, onChange, aside }: Props & { as
 
 const styles = StyleSheet.create({
   track: { width: 48, padding: 3, borderRadius: radius.round },
+  on: { alignItems: 'flex-end' },
   thumb: { width: 23, height: 23, borderRadius: radius.round },
   box: {
     width: 25,

@@ -5,7 +5,7 @@ import { toggleSign } from '@/domain/money/parse-amount';
 import { useFormat } from '../format';
 import { Text } from '../text';
 import { scaleThatFits } from '../text-scale';
-import { radius, space, useColors } from '../theme';
+import { radius, space } from '../theme';
 import { Touchable } from '../touchable';
 import { TextField, type TextFieldProps } from './text-field';
 
@@ -20,7 +20,6 @@ const ROOM = 130;
 
 export function AmountField({ signed, ...field }: Props) {
   const { prefix, suffix, hasCents, decimalMark } = useFormat().style;
-  const colors = useColors();
   const scale = scaleThatFits(field.value, DIGIT_SIZE, ROOM);
   const symbol = (text: string) =>
     text !== '' && (
@@ -36,7 +35,8 @@ export function AmountField({ signed, ...field }: Props) {
   const signKey = signed && (
     <Touchable
       aria-label="Switch between plus and minus"
-      style={[styles.signKey, { backgroundColor: colors.softAccent }]}
+      ground="softAccent"
+      style={styles.signKey}
       onPress={() => field.onChange(toggleSign(field.value))}
     >
       <Text maxFontSizeMultiplier={scale} variant="strong" color="accent">

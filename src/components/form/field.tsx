@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Column } from '../stack';
 import { Text } from '../text';
-import { radius, space, useColors } from '../theme';
+import { radius, space } from '../theme';
 
 export interface FieldProps {
   label: string;
@@ -32,7 +33,7 @@ export function Field({
 }: FieldProps & { fullWidth?: boolean; children: ReactNode }) {
   const below = error ?? hint;
   return (
-    <View style={[styles.field, grow && styles.grow, grow && fullWidth && styles.fullWidth]}>
+    <Column style={[styles.field, grow && styles.grow, grow && fullWidth && styles.fullWidth]}>
       {!hideLabel && (
         <Text variant="label" color="muted" style={styles.inset}>
           {label}
@@ -49,7 +50,7 @@ export function Field({
           {below}
         </Text>
       )}
-    </View>
+    </Column>
   );
 }
 
@@ -62,9 +63,12 @@ export function InputBox({
   invalid: boolean;
   children: ReactNode;
 }) {
-  const colors = useColors();
-  const borderColor = invalid ? colors.negative : focused ? colors.accent : colors.line;
-  return <View style={[styles.box, { backgroundColor: colors.card, borderColor }]}>{children}</View>;
+  const edge = invalid ? 'negative' : focused ? 'accent' : 'line';
+  return (
+    <Column ground="card" edge={edge} style={styles.box}>
+      {children}
+    </Column>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -73,6 +77,7 @@ const styles = StyleSheet.create({
   fullWidth: { flexBasis: '100%' },
   inset: { paddingHorizontal: 2 },
   box: {
+    position: 'relative',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { radius, space, useColors } from '../theme';
+import { usePaints } from '../paint';
+import { Column } from '../stack';
+import { radius, space } from '../theme';
 
 export interface PanelProps {
   /** Whether pulling the handle down closes it. */
@@ -11,14 +13,14 @@ export interface PanelProps {
 }
 
 export function usePanelStyle() {
-  return [styles.panel, { backgroundColor: useColors().background }];
+  return [styles.panel, usePaints().grounds.background];
 }
 
 export function Handle() {
   return (
-    <View style={styles.handleArea}>
-      <View style={[styles.handle, { backgroundColor: useColors().outline }]} />
-    </View>
+    <Column style={styles.handleArea}>
+      <Column ground="outline" style={styles.handle} />
+    </Column>
   );
 }
 

@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, use, useEffect, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../button';
+import { Scroller } from '../host/host';
 import { Column, Line } from '../stack';
 import { Heading } from '../text';
 import { space } from '../theme';
@@ -41,20 +42,18 @@ export function Sheet({ title, dirty = false, footer, children }: Props) {
   useEffect(() => describe?.({ title, dirty }), [describe, title, dirty]);
 
   return (
-    <View style={{ maxHeight, paddingBottom: Math.max(bottom, space.l) }}>
+    <Column style={{ maxHeight, paddingBottom: Math.max(bottom, space.l) }}>
       <Line style={styles.header}>
         <Heading style={styles.title}>{title}</Heading>
         <IconButton label="Close" glyph={X} color="muted" onPress={close} />
       </Line>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <Scroller contentStyle={styles.content}>{children}</Scroller>
       {footer ? (
         <Column gap="s" style={styles.footer}>
           {footer}
         </Column>
       ) : null}
-    </View>
+    </Column>
   );
 }
 

@@ -1,12 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useFormat } from '@/components/format';
 import { Icon } from '@/components/icon';
 import { useSheets } from '@/components/sheet/sheet-host';
 import { Column, Line } from '@/components/stack';
 import { Heading, Text } from '@/components/text';
-import { column, radius, space, useColors } from '@/components/theme';
+import { column, radius, space } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
 import { relativeDay } from '@/domain/calendar/day-format';
 import { type Cents, moneyParts } from '@/domain/money/money-format';
@@ -32,13 +32,13 @@ function Figure({ cents }: { cents: Cents }) {
   return (
     <Text
       testID="figure"
-      allowFontScaling={false}
+      maxFontSizeMultiplier={1}
       color={negative ?? 'onFigure'}
       style={[styles.figure, { fontSize, lineHeight: fontSize * 1.15 }]}
     >
       {large}
       <Text
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         color={negative ?? 'onFigureMuted'}
         style={[styles.cents, { fontSize: fontSize * SMALL_PART, lineHeight: fontSize * 1.15 }]}
       >
@@ -52,7 +52,6 @@ export function FigureCard() {
   const household = useHousehold();
   const plan = usePlan();
   const format = useFormat();
-  const colors = useColors();
   const sheets = useSheets();
   const { figureCents, perDayCents, nextPayday, today } = plan;
   const { account, settings } = household;
@@ -71,16 +70,16 @@ export function FigureCard() {
   }
 
   return (
-    <Column style={[styles.card, { backgroundColor: colors.figure }]}>
+    <Column ground="figure" style={styles.card}>
       <Line spread wrap gap="xs">
         <Heading level={1} variant="body" color="onFigure">
           Safe to spend
         </Heading>
-        <View style={[styles.pill, { backgroundColor: colors.figureTrack }]}>
+        <Column ground="figureTrack" style={styles.pill}>
           <Text variant="label" color="onFigure">
             {countdownText(plan)}
           </Text>
-        </View>
+        </Column>
       </Line>
       <Touchable
         aria-label={`${format.money(figureCents)} safe to spend. Show the sum`}

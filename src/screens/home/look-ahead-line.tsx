@@ -5,7 +5,7 @@ import { useFormat } from '@/components/format';
 import { Icon } from '@/components/icon';
 import { Column, Line } from '@/components/stack';
 import { PhraseText, Text } from '@/components/text';
-import { radius, space, useColors } from '@/components/theme';
+import { radius, space } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
 import { lookAheadPhrase } from '@/domain/plan/wording';
 import { changeSettings } from '@/store/commands/setup';
@@ -17,12 +17,11 @@ export function LookAheadLine() {
   const plan = usePlan();
   const { holdBack } = useHousehold().settings;
   const format = useFormat();
-  const colors = useColors();
   const { save, report } = useActions();
   if (!plan.lookAhead) return null;
 
   return (
-    <Line style={[styles.well, { backgroundColor: colors.figureWell }]}>
+    <Line ground="figureWell" style={styles.well}>
       <Icon glyph={ShieldAlert} color="onFigureWarning" size={20} />
       <Column grow>
         <PhraseText

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { radius, space, useColors } from '@/components/theme';
+import { Column } from '@/components/stack';
+import { radius, space } from '@/components/theme';
 import { nextOpen, previousDate } from '@/domain/series/occurrences';
 import { repeatLength } from '@/domain/series/rule';
 import { useHousehold, usePlan } from '@/store/hooks';
@@ -11,7 +12,6 @@ const MOST_DAYS = 36;
 export function PayPeriodStrip() {
   const { series, settings } = useHousehold();
   const { today, afterWindow, days } = usePlan();
-  const colors = useColors();
 
   const main = series.find(({ id }) => id === settings.mainIncomeId);
   const pay = main && nextOpen(main, settings.holidays, today);
@@ -22,20 +22,19 @@ export function PayPeriodStrip() {
   const start = Math.min(today, Math.max(lastPayday, afterWindow - MOST_DAYS));
 
   return (
-    <View aria-hidden style={styles.strip}>
+    <Column aria-hidden style={styles.strip}>
       {Array.from({ length: Math.min(afterWindow - start, MOST_DAYS) }, (_, index) => {
         const day = start + index;
-        const dash =
-          day < today ? colors.onFigureAccent : day === today ? colors.onFigure : colors.figureTrack;
+        const dash = day < today ? 'onFigureAccent' : day === today ? 'onFigure' : 'figureTrack';
         const hasOutflow = days[day - today]?.flows.some(({ cents }) => cents < 0);
         return (
-          <View key={day} style={styles.day}>
-            <View style={[styles.dash, { backgroundColor: dash }]} />
-            {hasOutflow && <View style={[styles.dot, { backgroundColor: colors.onFigureWarning }]} />}
-          </View>
+          <Column key={day} style={styles.day}>
+            <Column ground={dash} style={styles.dash} />
+            {hasOutflow && <Column ground="onFigureWarning" style={styles.dot} />}
+          </Column>
         );
       })}
-    </View>
+    </Column>
   );
 }
 

@@ -4,12 +4,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/icon';
 import { useSheets } from '@/components/sheet/sheet-host';
+import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
-import { radius, space, useColors } from '@/components/theme';
+import { radius, space } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
 
 import { CheckInSheet } from '../check-in/check-in-sheet';
@@ -18,7 +19,6 @@ import { NEW, openEditor } from '../shared/navigation';
 import { WhatIfSheet } from '../what-if/what-if-sheet';
 
 export function QuickActions() {
-  const colors = useColors();
   const sheets = useSheets();
   const actions = [
     { label: 'I spent', glyph: ShoppingBag, onPress: () => sheets.show(<MoneyMovedSheet way="out" />) },
@@ -28,18 +28,18 @@ export function QuickActions() {
     { label: 'Update balance', glyph: Wallet, onPress: () => sheets.show(<CheckInSheet />) },
   ];
   return (
-    <View style={styles.actions}>
+    <Column style={styles.actions}>
       {actions.map(({ label, glyph, onPress }) => (
         <Touchable key={label} onPress={onPress} style={styles.action}>
-          <View style={[styles.tile, { backgroundColor: colors.softAccent }]}>
+          <Column ground="softAccent" style={styles.tile}>
             <Icon glyph={glyph} color="accent" size={24} />
-          </View>
+          </Column>
           <Text variant="caption" center>
             {label}
           </Text>
         </Touchable>
       ))}
-    </View>
+    </Column>
   );
 }
 

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { Column, Line } from '@/components/stack';
@@ -10,7 +9,7 @@ export function AppMark() {
   const colors = useColors();
   return (
     <Line style={{ paddingTop: space.s }}>
-      <View aria-hidden>
+      <Column aria-hidden>
         <Svg width={52} height={52} viewBox="0 0 100 100">
           <Rect width={100} height={100} rx={26} fill={colors.figure} />
           <G fill="none" strokeLinecap="round" strokeLinejoin="round" strokeWidth={8}>
@@ -19,7 +18,7 @@ export function AppMark() {
             <Path d="m40 51 7 7 13-15" stroke={colors.onFigure} strokeWidth={6.5} />
           </G>
         </Svg>
-      </View>
+      </Column>
       <Column grow>
         <Text variant="heading">Safe Spending</Text>
         <Text variant="small" color="muted">

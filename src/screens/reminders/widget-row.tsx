@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { useFormat } from '@/components/format';
 import { Row } from '@/components/row';
@@ -59,9 +59,9 @@ function WidgetSheet() {
           {steps.map((step, index) => (
             <Line key={step} gap="s" style={styles.step}>
               <Text color="muted">{index + 1}.</Text>
-              <View style={styles.words}>
+              <Column style={styles.words}>
                 <Text>{step}</Text>
-              </View>
+              </Column>
             </Line>
           ))}
         </Column>

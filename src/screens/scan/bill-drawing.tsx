@@ -1,6 +1,7 @@
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
+import { Column } from '@/components/stack';
 import { useColors } from '@/components/theme';
 
 /** A bill in a viewfinder, with the three things that are read picked out. */
@@ -8,7 +9,7 @@ export function BillDrawing() {
   const { accent, softAccent, background, well, outline } = useColors();
   const height = Math.min(196, useWindowDimensions().height / 4.5);
   return (
-    <View aria-hidden style={{ alignItems: 'center' }}>
+    <Column aria-hidden style={{ alignItems: 'center' }}>
       <Svg width={176} height={height} viewBox="0 0 176 196">
         <Rect
           x={28}
@@ -36,6 +37,6 @@ export function BillDrawing() {
           />
         </G>
       </Svg>
-    </View>
+    </Column>
   );
 }

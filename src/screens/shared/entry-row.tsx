@@ -1,12 +1,12 @@
 import Undo from 'lucide-react-native/icons/undo-2';
 import { memo, useEffect } from 'react';
-import { View } from 'react-native';
 
 import { Amount } from '@/components/amount';
 import { IconButton } from '@/components/button';
 import { DateBadge } from '@/components/date-badge';
 import { useFormat } from '@/components/format';
 import { Row } from '@/components/row';
+import { Column } from '@/components/stack';
 import { TARGET } from '@/components/theme';
 import { civil } from '@/domain/calendar/day';
 import type { Entry } from '@/domain/records';
@@ -72,7 +72,7 @@ export const EntryRow = memo(function EntryRow({ entry, asChange, watch }: Props
             onPress={() => isSecondTap() || report(undo(entry))}
           />
         ) : (
-          <View style={{ width: TARGET }} />
+          <Column style={{ width: TARGET }} />
         )
       }
     />

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 import { useFormat } from '@/components/format';
+import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { usePlan } from '@/store/hooks';
 
@@ -19,9 +20,9 @@ export function FigureAnnouncer() {
 
   return (
     isWeb && (
-      <View testID="figure-news" aria-live="polite" style={styles.unseen}>
+      <Column testID="figure-news" aria-live="polite" style={styles.unseen}>
         <Text>{news}</Text>
-      </View>
+      </Column>
     )
   );
 }

@@ -1,5 +1,6 @@
 import { router, Stack } from 'expo-router';
 import { memo, useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
 
 import { useColors } from '@/components/theme';
 import { useSession } from '@/store/session';
@@ -11,13 +12,16 @@ import { useBanner } from './use-banner';
 import { Onboarding } from '../onboarding/onboarding';
 import { Recovery } from '../recovery/recovery';
 
+/** Otherwise a browser drops the layout of the screens beneath, and going back lays them all out again. */
+const presentation = Platform.select({ web: 'transparentModal', default: 'card' } as const);
+
 /** Drawing the navigator again would draw every screen again. */
 const Routes = memo(function Routes() {
   useEffect(() => warmUp(), []);
   const backgroundColor = useColors().background;
   return (
     <>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+      <Stack screenOptions={{ headerShown: false, presentation, contentStyle: { backgroundColor } }} />
       <FigureAnnouncer />
     </>
   );

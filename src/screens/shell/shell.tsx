@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme } from 'react-native';
 
 import { Contained } from '@/components/contained';
 import { FormatContext } from '@/components/format';
 import { SheetHost } from '@/components/sheet/sheet-host';
-import { SchemeContext, useColors } from '@/components/theme';
+import { Column } from '@/components/stack';
+import { SchemeContext } from '@/components/theme';
 import { ToastProvider } from '@/components/toast';
 import { cacheForOffline } from '@/device/offline-cache';
 import { deviceRegion } from '@/device/region';
@@ -61,7 +62,7 @@ function App() {
     return () => void store.close();
   }, [store]);
   return (
-    <View style={{ flex: 1, backgroundColor: useColors().background }}>
+    <Column grow ground="background">
       <StatusBar style="auto" />
       <SessionProvider store={store}>
         <HomeAfterOnboarding />
@@ -73,7 +74,7 @@ function App() {
           </RestoreNoticeProvider>
         </AppLock>
       </SessionProvider>
-    </View>
+    </Column>
   );
 }
 

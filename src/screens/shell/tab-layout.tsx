@@ -5,11 +5,12 @@ import House from 'lucide-react-native/icons/house';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/icon';
+import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
-import { column, space, useColors } from '@/components/theme';
+import { column, space } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
 import { DeferWhileHidden } from '@/store/session';
 
@@ -23,16 +24,14 @@ const TABS = [
 ];
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const colors = useColors();
   return (
-    <View
+    <Column
       role="navigation"
-      style={[
-        styles.bar,
-        { backgroundColor: colors.card, borderColor: colors.line, paddingBottom: insets.bottom },
-      ]}
+      ground="card"
+      edge="line"
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
-      <View role="tablist" style={[column, styles.tabs]}>
+      <Column role="tablist" style={[column, styles.tabs]}>
         {TABS.map(({ name, title, glyph }) => {
           const selected = state.routes[state.index]?.name === name;
           const color = selected ? 'accent' : 'muted';
@@ -51,8 +50,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             </Touchable>
           );
         })}
-      </View>
-    </View>
+      </Column>
+    </Column>
   );
 }
 
