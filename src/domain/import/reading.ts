@@ -3,8 +3,8 @@ import type { Format } from '../format';
 
 // What every reader of a file takes and gives.
 
-export const MAX_FILE_MEGABYTES = 25;
-export const MAX_ROWS = 200_000;
+const MAX_FILE_MEGABYTES = 25;
+const MAX_ROWS = 200_000;
 
 /** The file cannot be read at all. The message is for the user. */
 export class FileRefusal extends Error {}

@@ -5,7 +5,7 @@ import { remembering } from '../collections';
 import { type Question, quoted, type ReadOptions } from '../reading';
 
 /** What a cell means if the day comes first, and if the month does. Often they agree, or only one exists. */
-export interface DateCell {
+interface DateCell {
   dmy: Day | null;
   mdy: Day | null;
 }

@@ -13,7 +13,7 @@ export interface CsvEntry extends Entry {
   fee: Cents;
 }
 
-export interface CsvRows {
+interface CsvRows {
   /** In the file's order. */
   entries: CsvEntry[];
   /** Totals and balances. */

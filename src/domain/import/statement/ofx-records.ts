@@ -4,7 +4,7 @@ import { checkRowCount, FileRefusal, type Work } from '../reading';
 
 export type Fields = Partial<Record<string, string>>;
 
-export interface OfxRecords {
+interface OfxRecords {
   records: { tag: string; fields: Fields }[];
   /** The values outside any record, such as the currency. */
   file: Fields;
