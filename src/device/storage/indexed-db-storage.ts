@@ -112,13 +112,15 @@ export function indexedDbStorage(name: string): Storage {
       const value = occurrenceKey ?? kind;
       const source = value === undefined ? store : store.index(occurrenceKey ? 'occurrenceKey' : 'kind');
       const key = (seq: number) => (value === undefined ? seq : [value, seq]);
-      const range = IDBKeyRange.bound(key(afterSeq), key(beforeSeq), true, true);
-      if (limit === undefined) return (await source.getAll(range)).reverse();
+      const between = (after: number, before: number) =>
+        IDBKeyRange.bound(key(after), key(before), true, true);
+      if (limit === undefined) return (await source.getAll(between(afterSeq, beforeSeq))).reverse();
 
-      const rows: EntryRow[] = [];
-      let cursor = await source.openCursor(range, 'prev');
-      while (cursor && rows.push(cursor.value) < limit) cursor = await cursor.continue();
-      return rows;
+      // getAll reads only forwards, and a cursor waits for each row. So a cursor finds where to start.
+      const cursor = await source.openKeyCursor(between(afterSeq, beforeSeq), 'prev');
+      if (!cursor) return [];
+      const after = (await cursor.advance(limit))?.primaryKey ?? afterSeq;
+      return (await source.getAll(between(after, beforeSeq))).reverse();
     },
 
     finished: async (id) => (await open()).getAll('records', id ? ['finished', id] : wholeTable('finished')),

@@ -70,8 +70,21 @@ export function openOccurrences(series: Series, holidays: HolidayRegion | null, 
   return found.length > limit ? found.slice(0, limit) : found;
 }
 
-export function nextOpen(series: Series, holidays: HolidayRegion | null, from?: Day): Occurrence | undefined {
-  return openOccurrences(series, holidays, { from, limit: 1 })[0];
+/** A series keeps its identity until it changes, so a command works out only those that it touched. */
+const firstOpen = new WeakMap<Series, { holidays: HolidayRegion | null; first: Occurrence | undefined }>();
+
+export function nextOpen(
+  series: Series,
+  holidays: HolidayRegion | null,
+  from = -Infinity,
+): Occurrence | undefined {
+  let known = firstOpen.get(series);
+  if (known?.holidays !== holidays) {
+    known = { holidays, first: openOccurrences(series, holidays, { limit: 1 })[0] };
+    firstOpen.set(series, known);
+  }
+  const { first } = known;
+  return first && first.date < from ? openOccurrences(series, holidays, { from, limit: 1 })[0] : first;
 }
 
 /** The occurrence at this place, while it is open. */
@@ -93,12 +106,16 @@ export function findOpen({ series, settings }: Household, ref: OccurrenceRef): O
 
 /** The open occurrences of every bill, or of every income, earliest first. */
 export function openOfKind(household: Household, kind: Series['kind'], range: Range): Occurrence[] {
+  const { holidays } = household.settings;
+  const { from, through = Infinity, limit } = range;
   return household.series
-    .flatMap((series) =>
-      series.kind === kind ? openOccurrences(series, household.settings.holidays, range) : [],
-    )
+    .flatMap((series) => (series.kind === kind && nextOpen(series, holidays, from)) || [])
+    .filter(({ date }) => date <= through)
     .sort(byDate)
-    .slice(0, range.limit);
+    .slice(0, limit)
+    .flatMap(({ series }) => openOccurrences(series, holidays, range))
+    .sort(byDate)
+    .slice(0, limit);
 }
 
 /** The date of the occurrence before this one, open or not. */
