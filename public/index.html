@@ -90,6 +90,16 @@
         flex: 1 1 auto;
         overflow: hidden auto;
       }
+      /* The browser then keeps the paint of each part that has not changed. */
+      .scroller,
+      .scroller > * > * {
+        isolation: isolate;
+      }
+      .overlay {
+        position: fixed;
+        inset: 0;
+        z-index: 1;
+      }
       :where(.words) {
         min-width: 0;
         white-space: pre-wrap;

@@ -15,7 +15,7 @@ const mockTold = [];
 jest.mock('@/screens/reminders/phone-sync', () => ({
   PhoneSync() {
     const isLocked = jest.requireActual('@/screens/lock/use-is-locked').useIsLocked();
-    if (jest.requireActual('@/store/session').useSession().state.status === 'ready') mockTold.push(isLocked);
+    if (jest.requireActual('@/store/session').useStoreState().status === 'ready') mockTold.push(isLocked);
     return null;
   },
 }));

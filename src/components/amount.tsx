@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import type { Cents } from '@/domain/money/money-format';
 
 import { useFormat } from './format';
@@ -14,7 +16,7 @@ interface Props extends TextProps {
 /** What a row leaves for it on the smallest phone. */
 const ROOM = 210;
 
-export function Amount({ cents, signed, variant = 'strong', ...rest }: Props) {
+export const Amount = memo(function Amount({ cents, signed, variant = 'strong', ...rest }: Props) {
   const format = useFormat();
   const color = signed ? (cents > 0 ? 'accent' : 'text') : cents < 0 ? 'negative' : 'text';
   const text = signed ? format.signed(cents) : format.money(cents);
@@ -28,4 +30,4 @@ export function Amount({ cents, signed, variant = 'strong', ...rest }: Props) {
       {text}
     </Text>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type Glyph, Icon } from './icon';
@@ -27,7 +28,15 @@ interface Props {
   spokenLabel?: string;
 }
 
-export function Button({ label, kind = 'primary', glyph, grow, compact, spokenLabel, ...rest }: Props) {
+export const Button = memo(function Button({
+  label,
+  kind = 'primary',
+  glyph,
+  grow,
+  compact,
+  spokenLabel,
+  ...rest
+}: Props) {
   const { ground, ink } = KINDS[kind];
   return (
     <Touchable
@@ -42,7 +51,7 @@ export function Button({ label, kind = 'primary', glyph, grow, compact, spokenLa
       </Text>
     </Touchable>
   );
-}
+});
 
 interface IconButtonProps {
   label: string;

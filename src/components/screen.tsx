@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -78,30 +78,38 @@ interface ListProps<Item> extends FrameProps {
   items: readonly Item[];
   keyOf: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
+  /** Names the filter. A new one draws its first rows before the rest. */
+  view?: string;
   empty?: ReactElement;
   onEndReached?: () => void;
 }
+
+/** As many as a tall phone shows. */
+const FIRST_ROWS = 10;
 
 /** A screen that ends in a list of any length. Its children stand above the list. */
 export function ListScreen<Item>({
   items,
   keyOf,
   renderRow,
+  view,
   empty,
   onEndReached,
   children,
   ...frame
 }: ListProps<Item>) {
+  const isSettled = useDeferredValue(view) === view;
   return (
     <Frame {...frame}>
       <FlatList
-        data={items}
+        data={isSettled ? items : items.slice(0, FIRST_ROWS)}
+        initialNumToRender={FIRST_ROWS}
         keyExtractor={keyOf}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[column, styles.content]}
-        windowSize={5}
+        windowSize={3}
         maxToRenderPerBatch={5}
-        onEndReached={onEndReached}
+        onEndReached={isSettled ? onEndReached : undefined}
         ListEmptyComponent={empty}
         ListHeaderComponent={
           <Column gap="l" style={styles.listHeader}>

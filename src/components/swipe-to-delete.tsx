@@ -10,7 +10,8 @@ import {
 } from 'react-native';
 
 import { Icon } from './icon';
-import { space, useColors } from './theme';
+import { Column } from './stack';
+import { space } from './theme';
 import { IgnorePresses } from './touchable';
 
 /** How far a finger moves before it is a swipe, and before letting go deletes. */
@@ -19,20 +20,23 @@ const DELETES_AT = 96;
 
 /** A shortcut only: the same delete must also have a visible button. */
 export function SwipeToDelete({ onDelete, children }: { onDelete: () => void; children: ReactNode }) {
-  const colors = useColors();
-  const [offset] = useState(() => new Animated.Value(0));
+  const [offset, setOffset] = useState(0);
   const start = useRef({ x: 0, y: 0 });
   const [swiping, setSwiping] = useState(false);
   const leftwards = ({ nativeEvent }: GestureResponderEvent) => start.current.x - nativeEvent.pageX;
 
   function springBack() {
-    const useNativeDriver = Platform.OS !== 'web';
-    Animated.timing(offset, { toValue: 0, duration: 150, useNativeDriver }).start(() => setSwiping(false));
+    // An Animated.View in every row would slow the whole list down.
+    const sliding = new Animated.Value(offset);
+    sliding.addListener(({ value }) => setOffset(value));
+    Animated.timing(sliding, { toValue: 0, duration: 150, useNativeDriver: false }).start(() =>
+      setSwiping(false),
+    );
   }
 
   return (
     <View
-      style={verticalScrollOnly}
+      style={styles.verticalScrollOnly}
       onStartShouldSetResponderCapture={({ nativeEvent }) => {
         start.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
         return false;
@@ -41,7 +45,7 @@ export function SwipeToDelete({ onDelete, children }: { onDelete: () => void; ch
         leftwards(event) > STARTS_AT + Math.abs(event.nativeEvent.pageY - start.current.y)
       }
       onResponderGrant={() => setSwiping(true)}
-      onResponderMove={(event) => offset.setValue(Math.min(0, -leftwards(event)))}
+      onResponderMove={(event) => setOffset(Math.min(0, -leftwards(event)))}
       onResponderTerminationRequest={() => false}
       onResponderTerminate={springBack}
       onResponderRelease={(event) => {
@@ -50,23 +54,23 @@ export function SwipeToDelete({ onDelete, children }: { onDelete: () => void; ch
       }}
     >
       {swiping && (
-        <View style={[StyleSheet.absoluteFill, styles.behind, { backgroundColor: colors.negativeGround }]}>
+        <Column ground="negativeGround" style={[StyleSheet.absoluteFill, styles.behind]}>
           <Icon glyph={Trash} color="negative" />
-        </View>
+        </Column>
       )}
-      <Animated.View style={{ backgroundColor: colors.card, transform: [{ translateX: offset }] }}>
+      <Column ground="card" style={swiping && { transform: [{ translateX: offset }] }}>
         {/* In a browser, the release that ends a swipe is also a click on the row. */}
         <IgnorePresses value={swiping}>{children}</IgnorePresses>
-      </Animated.View>
+      </Column>
     </View>
   );
 }
 
-/** A browser would otherwise take a sideways drag for itself. */
-const verticalScrollOnly = Platform.select({
-  web: { touchAction: 'pan-y', userSelect: 'none' } as ViewStyle,
-});
-
 const styles = StyleSheet.create({
+  // A browser would otherwise take a sideways drag for itself.
+  verticalScrollOnly: Platform.select({
+    web: { touchAction: 'pan-y', userSelect: 'none' } as ViewStyle,
+    default: {},
+  }),
   behind: { alignItems: 'flex-end', justifyContent: 'center', paddingRight: space.xxl },
 });

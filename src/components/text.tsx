@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Phrase } from '@/domain/phrase';
@@ -24,7 +24,14 @@ const LONG_AMOUNT = /\d[\d.,\s]{7,}\d/;
 const scaleFor = (text: unknown) =>
   typeof text === 'string' && LONG_AMOUNT.test(text) ? TIGHT_SCALE : MAX_TEXT_SCALE;
 
-export function Text({ variant = 'body', color = 'text', center, style, children, ...rest }: Props) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'text',
+  center,
+  style,
+  children,
+  ...rest
+}: Props) {
   const { inks } = usePaints();
   return drawWords({
     maxFontSizeMultiplier: variant === 'title' || variant === 'heading' ? TIGHT_SCALE : scaleFor(children),
@@ -32,7 +39,7 @@ export function Text({ variant = 'body', color = 'text', center, style, children
     children: typeof children === 'string' ? keepSigns(children) : children,
     ...rest,
   });
-}
+});
 
 export function Heading({ level = 2, ...rest }: Props & { level?: 1 | 2 }) {
   return <Text role="heading" aria-level={level} variant={level === 1 ? 'title' : 'heading'} {...rest} />;

@@ -6,11 +6,11 @@ import type { Household } from '@/domain/records';
 
 import { type Command, preview, Refusal } from './draft';
 import type { History } from './history';
-import { useSession } from './session';
+import { useSession, useStoreState } from './session';
 
 /** For screens that are shown only once onboarding is done. */
 export function useHousehold(): Household {
-  const { state } = useSession();
+  const state = useStoreState();
   if (state.status !== 'ready') throw new Error('There is no household yet.');
   return state.household;
 }
@@ -46,7 +46,8 @@ export function useHistory<Result>(query: (history: History) => Promise<Result>)
   data?: Result;
   error?: unknown;
 } {
-  const { store, state } = useSession();
+  const { store } = useSession();
+  const state = useStoreState();
   const [answer, setAnswer] = useState<{ data?: Result; error?: unknown }>({});
   useEffect(() => {
     let wanted = true;

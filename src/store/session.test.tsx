@@ -5,17 +5,17 @@ import { memoryStorage } from '@/device/storage/memory-storage';
 
 import { PlannerStore } from './planner-store';
 import { sampleHousehold } from './sample';
-import { DeferWhileHidden, SessionProvider, useSession } from './session';
+import { DeferWhileHidden, SessionProvider, useStoreState } from './session';
 
 function Probe({ name, seen }) {
-  const { status } = useSession().state;
+  const { status } = useStoreState();
   useLayoutEffect(() => void seen.push(`${name} ${status}`), [name, seen, status]);
   return null;
 }
 
 /** A tab that is hidden, or with `showsOnChange` one that comes into view along with the change. */
 function Tabs({ seen, showsOnChange }) {
-  const isReady = useSession().state.status === 'ready';
+  const isReady = useStoreState().status === 'ready';
   const [tab] = useState(() => <Probe name="tab" seen={seen} />);
   return (
     <>

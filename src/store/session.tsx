@@ -1,13 +1,4 @@
-import {
-  createContext,
-  type ReactNode,
-  use,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useState,
-  useSyncExternalStore,
-} from 'react';
+import { createContext, type ReactNode, use, useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import { memoryStorage } from '@/device/storage/memory-storage';
 import { useDeviceToday } from '@/device/today';
@@ -18,7 +9,6 @@ import { sampleHousehold } from './sample';
 
 export interface Session {
   store: PlannerStore;
-  state: StoreState;
   today: Day;
   /** The sample household is showing. It lives in memory, and must reach no reminder or widget. */
   isSample: boolean;
@@ -27,11 +17,25 @@ export interface Session {
 }
 
 const SessionContext = createContext<Session | null>(null);
+const StateContext = createContext<StoreState>({ status: 'loading' });
+
+/**
+ * Not useSyncExternalStore, which would draw a change at once, and then again for the toast and the closed
+ * sheet that follow it. As plain state, all three are drawn together.
+ */
+function useFollowed(wanted: PlannerStore) {
+  const [followed, setFollowed] = useState(() => ({ store: wanted, state: wanted.getState() }));
+  useEffect(() => {
+    const follow = () => setFollowed({ store: wanted, state: wanted.getState() });
+    follow();
+    return wanted.subscribe(follow);
+  }, [wanted]);
+  return followed;
+}
 
 export function SessionProvider({ store: own, children }: { store: PlannerStore; children: ReactNode }) {
   const [sample, setSample] = useState<PlannerStore | null>(null);
-  const store = sample ?? own;
-  const state = useSyncExternalStore(store.subscribe, store.getState);
+  const { store, state } = useFollowed(sample ?? own);
   const today = useDeviceToday();
 
   useEffect(() => void own.load(), [own]);
@@ -39,9 +43,8 @@ export function SessionProvider({ store: own, children }: { store: PlannerStore;
   const session = useMemo<Session>(
     () => ({
       store,
-      state,
       today,
-      isSample: sample !== null,
+      isSample: store !== own,
       async startSample(currency) {
         const started = new PlannerStore(memoryStorage());
         await started.load();
@@ -50,23 +53,32 @@ export function SessionProvider({ store: own, children }: { store: PlannerStore;
       },
       endSample: () => setSample(null),
     }),
-    [store, state, today, sample],
+    [store, own, today],
   );
-  return <SessionContext value={session}>{children}</SessionContext>;
+  return (
+    <SessionContext value={session}>
+      <StateContext value={state}>{children}</StateContext>
+    </SessionContext>
+  );
 }
 
 /** A context of its own, because React visits every reader of a context that has changed further up. */
-const ScreenSessionContext = createContext<Session | null>(null);
+const ScreenStateContext = createContext<StoreState | null>(null);
 
 /** While hidden, its children catch up with a change after whatever is in view. Shown, they are current. */
 export function DeferWhileHidden({ hidden, children }: { hidden: boolean; children: ReactNode }) {
-  const session = use(SessionContext);
-  const deferred = useDeferredValue(session);
-  return <ScreenSessionContext value={hidden ? deferred : session}>{children}</ScreenSessionContext>;
+  const state = use(StateContext);
+  const deferred = useDeferredValue(state);
+  return <ScreenStateContext value={hidden ? deferred : state}>{children}</ScreenStateContext>;
+}
+
+/** It changes with every command, which the session does not. */
+export function useStoreState(): StoreState {
+  return use(ScreenStateContext) ?? use(StateContext);
 }
 
 export function useSession(): Session {
-  const session = use(ScreenSessionContext) ?? use(SessionContext);
+  const session = use(SessionContext);
   if (!session) throw new Error('useSession needs a SessionProvider.');
   return session;
 }

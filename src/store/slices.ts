@@ -13,3 +13,6 @@ export async function mapInSlices<From, To>(list: readonly From[], map: (item: F
   for (const item of list) if (mapped.push(map(item)) % MAPPED_AT_ONCE === 0) await pause();
   return mapped;
 }
+
+/** Lets what a tap has changed be painted, before long work begins. */
+export const nextPaint = () => new Promise(requestAnimationFrame).then(pause);

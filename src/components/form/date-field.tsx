@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 import { fromIso, localDay, localInstant, toIso } from '@/domain/calendar/day';
@@ -11,7 +11,7 @@ import { DateLabel, useDateText } from './date-label';
 import { Field, InputBox, type ValueProps } from './field';
 
 /** The phone's own picker: a dialog on Android, a calendar under the field on iOS. The value is YYYY-MM-DD. */
-export function DateField({ value, onChange, ...field }: ValueProps<string>) {
+export const DateField = memo(function DateField({ value, onChange, ...field }: ValueProps<string>) {
   const { today } = useFormat();
   const colors = useColors();
   const [open, setOpen] = useState(false);
@@ -41,4 +41,4 @@ export function DateField({ value, onChange, ...field }: ValueProps<string>) {
       )}
     </Field>
   );
-}
+});

@@ -1,11 +1,11 @@
-import { type CSSProperties, useState } from 'react';
+import { type CSSProperties, memo, useState } from 'react';
 
 import { fontFamily, radius, space, useColors } from '../theme';
 import { DateLabel } from './date-label';
 import { Field, InputBox, type ValueProps } from './field';
 
 /** The browser's own date input, which shows through once it has the focus. The value is YYYY-MM-DD. */
-export function DateField({ value, onChange, onBlur, ...field }: ValueProps<string>) {
+export const DateField = memo(function DateField({ value, onChange, onBlur, ...field }: ValueProps<string>) {
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   const invalid = field.error !== undefined;
@@ -31,7 +31,7 @@ export function DateField({ value, onChange, onBlur, ...field }: ValueProps<stri
       </InputBox>
     </Field>
   );
-}
+});
 
 const cover: CSSProperties = {
   position: 'absolute',

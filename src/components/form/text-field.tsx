@@ -1,4 +1,4 @@
-import { type ReactNode, use, useEffect, useRef, useState } from 'react';
+import { memo, type ReactNode, use, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { FrameContext } from '../sheet/frame-context';
@@ -10,7 +10,7 @@ export interface TextFieldProps extends ValueProps<string>, Omit<TextInputProps,
   after?: ReactNode;
 }
 
-export function TextField(props: TextFieldProps) {
+export const TextField = memo(function TextField(props: TextFieldProps) {
   const { label, error, hint, grow, hideLabel, onChange, onBlur, before, after, style, autoFocus, ...rest } =
     props;
   const colors = useColors();
@@ -18,13 +18,12 @@ export function TextField(props: TextFieldProps) {
   const Input = use(FrameContext)?.Input ?? TextInput;
   const input = useRef<TextInput>(null);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!autoFocus) return;
-    // A browser would scroll a sheet that is still sliding in, to bring the field into view.
     const element = input.current as unknown as { focus(options?: FocusOptions): void } | null;
-    const timer = setTimeout(() =>
-      Platform.OS === 'web' ? element?.focus({ preventScroll: true }) : element?.focus(),
-    );
+    // A browser would scroll a sheet that is still sliding in, to bring the field into view.
+    if (Platform.OS === 'web') return element?.focus({ preventScroll: true });
+    const timer = setTimeout(() => element?.focus());
     return () => clearTimeout(timer);
   }, [autoFocus]);
 
@@ -52,7 +51,7 @@ export function TextField(props: TextFieldProps) {
       </InputBox>
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The box around it shows the focus.

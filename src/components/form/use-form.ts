@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 
 import type { Reading } from '@/domain/input';
 
@@ -12,6 +12,11 @@ interface Options<Values, Parsed> {
   parse(values: Values, need: Need<Values>): Parsed;
   /** A rejection becomes `failure`, and the form keeps what was typed. */
   onSubmit?(parsed: Parsed): unknown;
+}
+
+interface Handlers<Value> {
+  onChange: (value: Value) => void;
+  onBlur: () => void;
 }
 
 export type Form<Values extends object, Parsed = unknown> = ReturnType<typeof useForm<Values, Parsed>>;
@@ -60,6 +65,25 @@ export function useForm<Values extends object, Parsed>({
     return valid ? result : null;
   }
 
+  // These keep their identity, so that a keystroke draws only its own field again.
+  const [handlers] = useState(() => new Map<string, Handlers<never>>());
+  const latestSubmit = useRef(() => {});
+  useLayoutEffect(() => {
+    latestSubmit.current = () => void (check() !== null && attempt(() => onSubmit?.(result)));
+  });
+  const submit = useCallback(() => latestSubmit.current(), []);
+
+  function handlersOf<Value>(name: string) {
+    if (!handlers.has(name)) {
+      handlers.set(name, {
+        onChange: (value) =>
+          void formik.setFormikState((form) => ({ ...form, values: { ...form.values, [name]: value } })),
+        onBlur: () => void formik.setFieldTouched(name),
+      });
+    }
+    return handlers.get(name) as Handlers<Value>;
+  }
+
   return {
     values,
     /** Null while any field is invalid. */
@@ -68,17 +92,14 @@ export function useForm<Values extends object, Parsed>({
     failure,
     attempt,
     check,
-    submit() {
-      if (check() !== null) void attempt(() => onSubmit?.(result));
-    },
+    submit,
     /** The props for one field. An error shows once Save was tried, or typed text was left. */
     field<Name extends keyof Values & string>(name: Name) {
       const left = formik.touched[name] && values[name] !== '';
       return {
         value: values[name],
         error: tried || left ? errors[name] : undefined,
-        onChange: (value: Values[Name]) => void formik.setFieldValue(name, value),
-        onBlur: () => void formik.setFieldTouched(name),
+        ...handlersOf<Values[Name]>(name),
       };
     },
   };

@@ -12,6 +12,12 @@ export interface PanelProps {
   children: ReactNode;
 }
 
+export interface OverlayProps {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
 export function usePanelStyle() {
   return [styles.panel, usePaints().grounds.background];
 }

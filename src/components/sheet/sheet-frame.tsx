@@ -1,36 +1,34 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FrameContext, type FrameState } from './frame-context';
+import { Overlay } from './overlay';
 import { SheetInput, SheetPanel } from './sheet-panel';
-import { column, useColors } from '../theme';
+import { usePaints } from '../paint';
+import { Column } from '../stack';
+import { column } from '../theme';
 
-/** The Modal traps focus, for the keyboard and for screen readers, and gives it back. */
 export function SheetFrame({ onClose, children }: { onClose: () => void; children: ReactNode }) {
-  const colors = useColors();
+  const { grounds } = usePaints();
   const [{ title, dirty }, describe] = useState<FrameState>({ title: '', dirty: false });
   const frame = useMemo(() => ({ describe, Input: SheetInput }), []);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <View
         testID="sheet-backdrop"
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        style={[StyleSheet.absoluteFill, grounds.scrim]}
         onStartShouldSetResponder={() => !dirty}
         onResponderRelease={onClose}
       />
-      <View style={styles.column}>
+      <Column style={styles.column}>
         <SheetPanel draggable={!dirty} onClose={onClose}>
           <FrameContext value={frame}>{children}</FrameContext>
         </SheetPanel>
-      </View>
-    </Modal>
+      </Column>
+    </Overlay>
   );
 }
 
-const styles = StyleSheet.create({ column: { ...column, flex: 1, pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({
+  column: { ...column, flex: 1, position: 'relative', pointerEvents: 'box-none' },
+});

@@ -15,7 +15,7 @@ import type { Archive } from '@/store/archive';
 import { onThisDevice } from '@/store/backup/on-this-device';
 import { saveFailureText } from '@/store/failure';
 import { planOf } from '@/store/hooks';
-import { useSession } from '@/store/session';
+import { useSession, useStoreState } from '@/store/session';
 
 import { useAnnounceRestore } from './restore-notice';
 import type { Source } from './restore-source';
@@ -66,7 +66,8 @@ function Holdings({ archive: { household, entries }, source }: { archive: Archiv
 }
 
 export function RestorePreview({ source, archive }: { source: Source; archive: Archive }) {
-  const { store, state, today } = useSession();
+  const { store, today } = useSession();
+  const state = useStoreState();
   const { locale, money } = useFormat();
   const { close } = useSheets();
   const announce = useAnnounceRestore();

@@ -1,7 +1,7 @@
 import { useSheets } from '@/components/sheet/sheet-host';
 import { useToast } from '@/components/toast';
 import { pickFile } from '@/device/pick-file';
-import { useSession } from '@/store/session';
+import { useSession, useStoreState } from '@/store/session';
 
 import type { OwnSource } from './restore-source';
 
@@ -9,7 +9,8 @@ import type { OwnSource } from './restore-source';
 const loadSheets = () => import('./backup-sheets');
 
 export function useBackupSheets() {
-  const { store, state } = useSession();
+  const { store } = useSession();
+  const state = useStoreState();
   const { show } = useSheets();
   const toast = useToast();
   const report = (work: Promise<void>) =>

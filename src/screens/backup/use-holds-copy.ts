@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { Copies, Storage } from '@/device/storage/storage';
 import { holdsData } from '@/store/copies';
-import { useSession } from '@/store/session';
+import { useSession, useStoreState } from '@/store/session';
 
 /** A damaged copy that cannot be read is there all the same. */
 const exists = (copy: Storage) =>
@@ -13,7 +13,8 @@ const exists = (copy: Storage) =>
 
 /** Whether there is such a copy. Undefined until that is known. */
 export function useHoldsCopy(name: keyof Copies): boolean | undefined {
-  const { store, state } = useSession();
+  const { store } = useSession();
+  const state = useStoreState();
   const { status } = state;
   const { restores } = store;
   const [held, setHeld] = useState<boolean>();

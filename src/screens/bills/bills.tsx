@@ -60,7 +60,10 @@ export function Bills() {
   const unpaid = bills
     .flatMap(
       (it) =>
-        (filter !== 'Paid' && matches(`${it.name} ${it.note}`) && nextOpen(it, settings.holidays)) || [],
+        (filter !== 'Paid' &&
+          (!search || matches(`${it.name} ${it.note}`)) &&
+          nextOpen(it, settings.holidays)) ||
+        [],
     )
     .sort(byDate);
   const items: (Occurrence | Entry)[] = [...unpaid, ...(paid.entries ?? [])];
@@ -82,6 +85,7 @@ export function Bills() {
         </Line>
       }
       items={items}
+      view={`${filter} ${search}`}
       keyOf={(item) => ('seq' in item ? String(item.seq) : item.series.id)}
       renderRow={(item) =>
         'seq' in item ? (

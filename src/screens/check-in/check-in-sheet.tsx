@@ -83,7 +83,9 @@ export function CheckInSheet({ including }: { including?: Occurrence }) {
   const { close } = useSheets();
   const { record } = useActions();
   const { items, due, early, planned, payments, error } = useLists(including);
-  const [ticks, setTicks] = useState<Ticks>(including ? { [occurrenceKey(including)]: true } : {});
+  const [ticks, setTicks] = useState<Ticks>(
+    Object.fromEntries(including ? [[occurrenceKey(including), true]] : []),
+  );
 
   const ticked = useMemo(
     () => ({

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { memo } from 'react';
 
 import { Button } from '@/components/button';
 import { Rows, Section } from '@/components/card';
@@ -16,12 +17,26 @@ import { useSettle } from '../shared/use-settle';
 
 const SHOWN = 5;
 
+const NextBill = memo(
+  function NextBill({ bill }: { bill: Occurrence }) {
+    const sheets = useSheets();
+    const markPaid = useSettle();
+    return (
+      <OccurrenceRow
+        occurrence={bill}
+        onPress={() => sheets.show(<OccurrenceSheet occurrence={bill} />)}
+        onSettle={() => markPaid(bill)}
+      />
+    );
+  },
+  // Its key holds its place in the series.
+  ({ bill: a }, { bill: b }) => a.series === b.series && a.date === b.date,
+);
+
 export function NextBills() {
   const bills = openOfKind(useHousehold(), 'bill', { limit: SHOWN });
   const { afterWindow, nextPayday, today, sum } = usePlan();
   const format = useFormat();
-  const sheets = useSheets();
-  const markPaid = useSettle();
 
   if (bills.length === 0) {
     return (
@@ -37,12 +52,7 @@ export function NextBills() {
       <Section title={title} aside={aside}>
         <Rows>
           {occurrences.map((bill) => (
-            <OccurrenceRow
-              key={occurrenceKey(bill)}
-              occurrence={bill}
-              onPress={() => sheets.show(<OccurrenceSheet occurrence={bill} />)}
-              onSettle={() => markPaid(bill)}
-            />
+            <NextBill key={occurrenceKey(bill)} bill={bill} />
           ))}
         </Rows>
       </Section>

@@ -1,12 +1,22 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/stack';
-import { radius, space } from '@/components/theme';
+import { type ColorName, radius, space } from '@/components/theme';
 import { nextOpen, previousDate } from '@/domain/series/occurrences';
 import { repeatLength } from '@/domain/series/rule';
 import { useHousehold, usePlan } from '@/store/hooks';
 
 const MOST_DAYS = 36;
+
+const Dash = memo(function Dash({ color, hasOutflow }: { color: ColorName; hasOutflow?: boolean }) {
+  return (
+    <Column style={styles.day}>
+      <Column ground={color} style={styles.dash} />
+      {hasOutflow && <Column ground="onFigureWarning" style={styles.dot} />}
+    </Column>
+  );
+});
 
 /** The pay period, a dash a day, with a dot under each day that has money going out. */
 export function PayPeriodStrip() {
@@ -27,12 +37,7 @@ export function PayPeriodStrip() {
         const day = start + index;
         const dash = day < today ? 'onFigureAccent' : day === today ? 'onFigure' : 'figureTrack';
         const hasOutflow = days[day - today]?.flows.some(({ cents }) => cents < 0);
-        return (
-          <Column key={day} style={styles.day}>
-            <Column ground={dash} style={styles.dash} />
-            {hasOutflow && <Column ground="onFigureWarning" style={styles.dot} />}
-          </Column>
-        );
+        return <Dash key={day} color={dash} hasOutflow={hasOutflow} />;
       })}
     </Column>
   );

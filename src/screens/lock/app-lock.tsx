@@ -2,7 +2,7 @@ import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } fro
 import { AppState, Keyboard, View } from 'react-native';
 
 import { CAN_LOCK, confirmOwner, hideFromSwitcher } from '@/device/owner-check';
-import { useSession } from '@/store/session';
+import { useSession, useStoreState } from '@/store/session';
 
 import { LockCover } from './lock-cover';
 import { LockContext } from './use-is-locked';
@@ -11,7 +11,8 @@ const PROMPT = 'Unlock Safe Spending';
 
 /** Locks at the start and whenever the app leaves the screen. What is under it stays, typed text too. */
 export function AppLock({ children }: { children: ReactNode }) {
-  const { store, state, isSample } = useSession();
+  const { store, isSample } = useSession();
+  const state = useStoreState();
   // Data that cannot be read cannot say, so the last answer stands.
   const [wanted, setWanted] = useState(false);
   const stored =

@@ -1,19 +1,16 @@
 import { useFormat } from '@/components/format';
-import { Row } from '@/components/row';
 import { useToast } from '@/components/toast';
 import { shareFile } from '@/device/share-file';
 import { useHousehold } from '@/store/hooks';
 import { useSession } from '@/store/session';
 
-import { useTask } from '../shared/use-task';
+import { ExportRow } from '../shared/export-row';
 
 export function CalendarRow() {
   const household = useHousehold();
   const { store, isSample } = useSession();
   const format = useFormat();
   const toast = useToast();
-  const exporting = useTask();
-  const failed = () => toast({ text: 'The calendar file could not be made. Try again.', isError: true });
 
   async function exportCalendar() {
     if (isSample) return toast({ text: 'Sample bills are kept out of your calendar.' });
@@ -29,13 +26,11 @@ export function CalendarRow() {
   }
 
   return (
-    <Row
-      trailing
+    <ExportRow
       title="Export calendar file"
-      detail={
-        exporting.busy ? 'Working…' : 'A year of bills and paydays, with alarms. Export again after a change'
-      }
-      onPress={() => exporting.run(() => exportCalendar().catch(failed))}
+      detail="A year of bills and paydays, with alarms. Export again after a change"
+      noun="calendar file"
+      onExport={exportCalendar}
     />
   );
 }

@@ -8,7 +8,7 @@ import { clearWidgets, showInWidgets } from '@/device/widgets/widgets';
 import { pendingReminders } from '@/domain/reminders/reminders';
 import { findOpen } from '@/domain/series/occurrences';
 import { widgetTimeline } from '@/domain/widget/snapshot';
-import { useSession } from '@/store/session';
+import { useSession, useStoreState } from '@/store/session';
 
 import { gatherBetweenFrames } from './between-frames';
 import { ask, refreshPermission, track, useAnswers } from './phone-status';
@@ -27,7 +27,8 @@ function useReturns(): number {
 
 /** Keeps the phone's reminders and widgets in step with the user's own household. */
 export function PhoneSync() {
-  const { state, isSample } = useSession();
+  const { isSample } = useSession();
+  const state = useStoreState();
   const format = useFormat();
   const returns = useReturns();
   const answers = useAnswers();

@@ -7,6 +7,7 @@ import type { Picture, PictureProblem } from '@/device/picture/picture';
 import { discardPicture, sweepPictures } from '@/device/picture/picture-files';
 import type { BillReading } from '@/domain/bill-reading/reading';
 import { type Framing, WHOLE } from '@/domain/crop';
+import { nextPaint } from '@/store/slices';
 
 import { readSource, type Source } from './read-source';
 
@@ -79,7 +80,8 @@ export function useScan() {
 
     onProgress();
     const pause = new Promise((resolve) => setTimeout(resolve, SHORTEST_MS));
-    await readSource(source, { today, locale }, { signal, onProgress })
+    await nextPaint()
+      .then(() => readSource(source, { today, locale }, { signal, onProgress }))
       .finally(() => pause)
       .then((reading) => finish({ name: 'review', reading }), fail);
   }

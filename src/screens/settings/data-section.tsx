@@ -1,7 +1,6 @@
 import { Rows, Section } from '@/components/card';
 import { useFormat } from '@/components/format';
 import { Row } from '@/components/row';
-import { useToast } from '@/components/toast';
 import { CAN_LOCK } from '@/device/owner-check';
 import { shareFile } from '@/device/share-file';
 import { toIso } from '@/domain/calendar/day';
@@ -9,17 +8,14 @@ import { useHousehold } from '@/store/hooks';
 import { useSession } from '@/store/session';
 
 import { LockRow } from '../lock/lock-row';
+import { ExportRow } from '../shared/export-row';
 import { useErase } from '../shared/use-erase';
-import { useTask } from '../shared/use-task';
 
 export function DataSection() {
   const { store, isSample } = useSession();
   const household = useHousehold();
   const { today, style } = useFormat();
   const confirmErase = useErase();
-  const toast = useToast();
-  const exporting = useTask();
-  const failed = () => toast({ text: 'The export could not be made. Try again.', isError: true });
 
   async function exportAll() {
     const { exportCsv } = await import('@/domain/export-csv');
@@ -39,11 +35,11 @@ export function DataSection() {
     <Section title="Your data">
       <Rows>
         {CAN_LOCK && !isSample && <LockRow />}
-        <Row
-          trailing
+        <ExportRow
           title="Export as CSV"
-          detail={exporting.busy ? 'Working…' : 'Every record, for a spreadsheet'}
-          onPress={() => exporting.run(() => exportAll().catch(failed))}
+          detail="Every record, for a spreadsheet"
+          noun="export"
+          onExport={exportAll}
         />
         <Row title="Erase all data" titleColor="negative" onPress={confirmErase} />
       </Rows>

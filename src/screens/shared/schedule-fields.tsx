@@ -49,16 +49,10 @@ interface Props {
   decorateDate?: (field: ReactNode) => ReactNode;
 }
 
+const asItIs = (field: ReactNode) => field;
+
 export function ScheduleFields(props: Props) {
-  const {
-    kind,
-    date,
-    pattern,
-    nextDates,
-    holidays = null,
-    offerOnce,
-    decorateDate = (field) => field,
-  } = props;
+  const { kind, date, pattern, nextDates, holidays = null, offerOnce, decorateDate = asItIs } = props;
   const format = useFormat();
   const [custom, setCustom] = useState(false);
   const first = fromIso(date.value);

@@ -3,7 +3,7 @@ import { memo, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
 import { useColors } from '@/components/theme';
-import { useSession } from '@/store/session';
+import { useStoreState } from '@/store/session';
 
 import { BannerFrame } from './banner';
 import { FigureAnnouncer } from './figure-announcer';
@@ -29,7 +29,7 @@ const Routes = memo(function Routes() {
 
 /** Routes are drawn only while there is a household, so no screen has to cope without one. */
 function Content() {
-  const { state } = useSession();
+  const state = useStoreState();
   switch (state.status) {
     case 'loading':
       return null;
@@ -52,7 +52,7 @@ export function Gate() {
 
 /** Onboarding and recovery end on Home, whichever screen was open before them. */
 export function HomeAfterOnboarding() {
-  const { status } = useSession().state;
+  const { status } = useStoreState();
   const previous = useRef(status);
   useEffect(() => {
     if (previous.current !== 'loading' && previous.current !== status && status === 'ready')

@@ -2,11 +2,12 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { keepStorage } from '@/device/storage/persistence';
-import { useSession } from '@/store/session';
+import { useSession, useStoreState } from '@/store/session';
 
 /** Looks after the stored data once there is some. */
 export function Safekeeping() {
-  const { store, state, isSample } = useSession();
+  const { store, isSample } = useSession();
+  const state = useStoreState();
   const hasData = state.status === 'ready' && !isSample;
   useEffect(() => {
     if (!hasData) return;

@@ -15,7 +15,7 @@ import { deviceStorage } from '@/device/storage/device-storage';
 import { copiesOf } from '@/device/storage/storage';
 import { makeFormat } from '@/domain/format';
 import { PlannerStore } from '@/store/planner-store';
-import { SessionProvider, useSession } from '@/store/session';
+import { SessionProvider, useSession, useStoreState } from '@/store/session';
 
 import { SheetCrash } from './crash';
 import { Gate, HomeAfterOnboarding } from './gate';
@@ -27,7 +27,8 @@ import { PhoneSync } from '../reminders/phone-sync';
 import { ScanSweep } from '../scan/scan-sweep';
 
 function Providers({ children }: { children: ReactNode }) {
-  const { state, today, isSample } = useSession();
+  const { today, isSample } = useSession();
+  const state = useStoreState();
   const isLocked = useIsLocked();
   const chosen = state.status === 'ready' ? state.household.settings.currency : undefined;
   const format = useMemo(() => {

@@ -4,13 +4,14 @@ import { useFormat } from '@/components/format';
 import { appUpdate } from '@/device/offline-cache';
 import type { Day } from '@/domain/calendar/day';
 import { dayAheadOfClock } from '@/domain/safekeeping';
-import { useSession } from '@/store/session';
+import { useSession, useStoreState } from '@/store/session';
 
 import type { Banner } from './banner';
 
 /** Looks at the start and whenever the date changes, not after every command. */
 function useDayAheadOfClock(): Day | null {
-  const { store, state, today } = useSession();
+  const { store, today } = useSession();
+  const state = useStoreState();
   const [ahead, setAhead] = useState<Day | null>(null);
   const { status } = state;
   useEffect(() => {
