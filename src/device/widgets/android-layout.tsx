@@ -8,8 +8,12 @@ const GROUND = '#0C3B2E';
 const STRONG = { color: '#FFFFFF', fontWeight: '700', adjustsFontSizeToFit: true } as const;
 const MUTED = { color: '#C3DDD2' } as const;
 
-/** The library calls this as a plain function and draws a picture of the result, so it can use no hooks. */
+/**
+ * This is called as a plain function, and the library draws a picture of the result. It can use no hooks,
+ * and React Compiler would add one.
+ */
 export function AndroidLayout({ headline, detail, line, amount, amountLabel, safeCents = 0 }: Snapshot) {
+  'use no memo';
   const hasAmount = amount !== undefined && amountLabel !== undefined;
   return (
     <FlexWidget
