@@ -16,6 +16,13 @@ const shared = {
 
 const babel = transform['\\.[jt]sx?$'];
 
+/** The app's own code, which every bundle passes through React Compiler. Libraries and tests are left alone. */
+const APP_CODE = `^${join(__dirname, 'src').replace(/[$()*+.?[\]^{|}]/g, '\\$&')}/(?!.*\\.test\\.).*\\.tsx?$`;
+const compiled = (platform) => [
+  'babel-jest',
+  { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+];
+
 const nativeStandIns = readdirSync(join(__dirname, 'tests/support/native')).map(
   (name) => `<rootDir>/tests/support/native/${name}`,
 );
@@ -27,7 +34,7 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver.js',
-  transform: { '\\.mjs$': babel },
+  transform: { [APP_CODE]: compiled(platform), '\\.mjs$': babel },
   setupFiles: ['react-native-gesture-handler/jestSetup', ...nativeStandIns],
 });
 
