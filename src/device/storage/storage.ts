@@ -65,6 +65,7 @@ export const replacement = ({ rows, entries }: Omit<Contents, 'revision'>): Chan
   deleteEntries: [],
 });
 
+/** Make one call at a time: SQLite has a single connection, and each call is a transaction. */
 export interface Storage {
   /** Reads the live tables. It never writes a record. */
   load(): Promise<Snapshot>;

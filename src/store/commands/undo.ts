@@ -44,9 +44,8 @@ export const undoEntry = (seq: number): Lookup<Undone> => ({
 /** The command says whether there was an occurrence to reopen. */
 async function cancellation(entry: Entry, history: History): Promise<Command<boolean>> {
   const was = entry.occurrence;
-  const [lines, [finished]] = was
-    ? await Promise.all([history.entries({ occurrenceKey: keyOf(was) }), history.finished(was.seriesId)])
-    : [[], []];
+  const lines = was ? await history.entries({ occurrenceKey: keyOf(was) }) : [];
+  const [finished] = was ? await history.finished(was.seriesId) : [];
   return (draft) => {
     draft.removedEntries.push(entry);
     const series = was && (draft.findSeries(was.seriesId) ?? finished);
