@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
+import { test as playwright } from '@playwright/test';
 import sirv from 'sirv';
 
 import { App } from './app';
@@ -46,4 +47,13 @@ test('the built folder works from a sub-path, through a reload and offline', asy
   await expect(app.field('Biller')).toHaveValue('Phone');
   await app.tap('Back');
   await expect(app.figure).toHaveText('$410.00');
+});
+
+playwright('an address that is too deep says so, and leads back to the app', async ({ page }) => {
+  const server = createServer(sirv('dist', { single: true })).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  await page.goto(`http://127.0.0.1:${server.address().port}/bills/`);
+  await page.getByRole('link', { name: 'go up a level' }).click();
+  await expect(page.getByText('Step 1 of 3')).toBeVisible();
+  server.close();
 });

@@ -52,6 +52,19 @@
       #root {
         display: flex;
       }
+      /* Scripts are found beside the page, so under a deeper address the app never takes its place. */
+      #stalled {
+        margin: auto;
+        padding: 16px;
+        font-family: system-ui, sans-serif;
+        animation: wait 4s !important;
+      }
+      @keyframes wait {
+        from,
+        to {
+          visibility: hidden;
+        }
+      }
       /* Drawn inside the control, where a card's edge cannot cut it off. */
       :focus-visible {
         outline-offset: -2px;
@@ -128,6 +141,8 @@
   </head>
   <body>
     <noscript>Safe Spending needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <p id="stalled">Still loading. If the address was typed wrongly, <a href="..">go up a level</a>.</p>
+    </div>
   </body>
 </html>
