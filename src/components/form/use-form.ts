@@ -3,6 +3,8 @@ import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 
 import type { Reading } from '@/domain/input';
 
+import { useUnloadWarning } from '../host/browser-exits';
+
 /** Gives a reading's value, or notes its error against the field. */
 export type Need<Values> = <Value>(field: keyof Values, reading: Reading<Value>) => Value;
 
@@ -36,6 +38,7 @@ export function useForm<Values extends object, Parsed>({
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);
   const saving = useRef(false);
   const { values } = formik;
+  useUnloadWarning(formik.dirty);
 
   const errors: Partial<Record<keyof Values, string>> = {};
   const result = parse(values, <Value>(field: keyof Values, reading: Reading<Value>) => {

@@ -1,6 +1,7 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 
 import type { OverlayProps } from './panel-parts';
+import { useBrowserBack } from '../host/browser-exits';
 
 const CONTROLS = 'button:enabled, input, textarea';
 
@@ -11,6 +12,7 @@ const CONTROLS = 'button:enabled, input, textarea';
 export function Overlay({ label, onClose, children }: OverlayProps) {
   const dialog = useRef<HTMLDivElement>(null);
   const [opener] = useState(() => document.activeElement as HTMLElement | null);
+  useBrowserBack(onClose);
 
   function enter(end: 0 | -1) {
     [...(dialog.current?.querySelectorAll<HTMLElement>(CONTROLS) ?? [])]

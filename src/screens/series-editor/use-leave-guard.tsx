@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
+import { useBrowserBack, useUnloadWarning } from '@/components/host/browser-exits';
 import { QuestionSheet } from '@/components/sheet/question-sheet';
 import { useSheets } from '@/components/sheet/sheet-host';
 
@@ -13,6 +14,8 @@ export function useLeaveGuard(dirty: boolean): () => void {
   const sheets = useSheets();
   const saved = useRef(false);
 
+  useBrowserBack(dirty ? goBack : null);
+  useUnloadWarning(dirty);
   usePreventRemove(dirty, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
     if (saved.current) return leave();
