@@ -59,15 +59,17 @@ export function Row(props: Props) {
     </>
   );
   const style = [styles.main, action ? styles.beforeAction : null];
+  const main = onPress ? (
+    <Touchable onPress={onPress} style={style} {...access}>
+      {content}
+    </Touchable>
+  ) : (
+    <Column style={style}>{content}</Column>
+  );
+  if (!action) return main;
   return (
-    <Line gap="xs" style={action ? styles.withAction : null}>
-      {onPress ? (
-        <Touchable onPress={onPress} style={style} {...access}>
-          {content}
-        </Touchable>
-      ) : (
-        <Column style={style}>{content}</Column>
-      )}
+    <Line gap="xs" style={styles.withAction}>
+      {main}
       {action}
     </Line>
   );
@@ -77,7 +79,6 @@ const LEAST_FOR_WORDS = 96 * PixelRatio.getFontScale();
 
 const styles = StyleSheet.create({
   main: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,
@@ -85,7 +86,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingHorizontal: space.l,
   },
-  beforeAction: { paddingRight: space.xs },
+  beforeAction: { flex: 1, paddingRight: space.xs },
   withAction: { paddingRight: 10 },
   middle: {
     flex: 1,

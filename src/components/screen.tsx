@@ -1,11 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './button';
 import { CardSlice } from './card';
 import { AboveKeyboard, Scroller } from './host/host';
+import type { ListProps } from './host/host-props';
+import { List } from './host/list';
 import { usePaints } from './paint';
 import { Column, Line } from './stack';
 import { Heading } from './text';
@@ -74,52 +76,27 @@ export function Screen({ children, ...frame }: FrameProps) {
   );
 }
 
-interface ListProps<Item> extends FrameProps {
-  items: readonly Item[];
-  keyOf: (item: Item) => string;
-  renderRow: (item: Item) => ReactElement;
-  /** Names the filter. A new one draws its first rows before the rest. */
-  view?: string;
-  empty?: ReactElement;
-  onEndReached?: () => void;
-}
-
-/** As many as a tall phone shows. */
-const FIRST_ROWS = 10;
+type ListScreenProps<Item> = FrameProps & Omit<ListProps<Item>, 'header' | 'contentStyle'>;
 
 /** A screen that ends in a list of any length. Its children stand above the list. */
-export function ListScreen<Item>({
-  items,
-  keyOf,
-  renderRow,
-  view,
-  empty,
-  onEndReached,
-  children,
-  ...frame
-}: ListProps<Item>) {
-  const isSettled = useDeferredValue(view) === view;
+export function ListScreen<Item>(props: ListScreenProps<Item>) {
+  const { title, onBack, action, footer, children, renderRow, ...list } = props;
+  const frame = { title, onBack, action, footer };
+  const last = list.items.length - 1;
   return (
     <Frame {...frame}>
-      <FlatList
-        data={isSettled ? items : items.slice(0, FIRST_ROWS)}
-        initialNumToRender={FIRST_ROWS}
-        keyExtractor={keyOf}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[column, styles.content]}
-        windowSize={3}
-        maxToRenderPerBatch={5}
-        onEndReached={isSettled ? onEndReached : undefined}
-        ListEmptyComponent={empty}
-        ListHeaderComponent={
+      <List
+        {...list}
+        contentStyle={[column, styles.content]}
+        header={
           <Column gap="l" style={styles.listHeader}>
             <LargeTitle {...frame} />
             {children}
           </Column>
         }
-        renderItem={({ item, index }) => (
-          <CardSlice first={index === 0} last={index === items.length - 1}>
-            {renderRow(item)}
+        renderRow={(item, index) => (
+          <CardSlice first={index === 0} last={index === last}>
+            {renderRow(item, index)}
           </CardSlice>
         )}
       />

@@ -1,8 +1,10 @@
+import { memoryStorage } from '@/device/storage/memory-storage';
 import type { Repeat } from '@/domain/records';
 
 import { addSeries } from './commands/series';
 import { onboard } from './commands/setup';
 import type { Command } from './draft';
+import { PlannerStore } from './planner-store';
 
 const MONTHLY: Repeat = { every: 1, unit: 'month' };
 
@@ -32,3 +34,11 @@ export const sampleHousehold =
       );
     }
   };
+
+/** A store of its own that holds the sample, in memory. */
+export async function startedSample(currency: string): Promise<PlannerStore> {
+  const store = new PlannerStore(memoryStorage());
+  await store.load();
+  await store.run(sampleHousehold(currency));
+  return store;
+}

@@ -1,11 +1,10 @@
 import { createContext, type ReactNode, use, useDeferredValue, useEffect, useMemo, useState } from 'react';
 
-import { memoryStorage } from '@/device/storage/memory-storage';
 import { useDeviceToday } from '@/device/today';
 import type { Day } from '@/domain/calendar/day';
 
-import { PlannerStore, type StoreState } from './planner-store';
-import { sampleHousehold } from './sample';
+import type { PlannerStore, StoreState } from './planner-store';
+import { startedSample } from './sample';
 
 export interface Session {
   store: PlannerStore;
@@ -45,12 +44,7 @@ export function SessionProvider({ store: own, children }: { store: PlannerStore;
       store,
       today,
       isSample: store !== own,
-      async startSample(currency) {
-        const started = new PlannerStore(memoryStorage());
-        await started.load();
-        await started.run(sampleHousehold(currency));
-        setSample(started);
-      },
+      startSample: (currency) => startedSample(currency).then(setSample),
       endSample: () => setSample(null),
     }),
     [store, own, today],

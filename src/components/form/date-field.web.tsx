@@ -1,6 +1,7 @@
 import { type CSSProperties, memo, useState } from 'react';
 
 import { fontFamily, radius, space, useColors } from '../theme';
+import { useLater } from '../use-later';
 import { DateLabel } from './date-label';
 import { Field, InputBox, type ValueProps } from './field';
 
@@ -8,26 +9,30 @@ import { Field, InputBox, type ValueProps } from './field';
 export const DateField = memo(function DateField({ value, onChange, onBlur, ...field }: ValueProps<string>) {
   const colors = useColors();
   const [focused, setFocused] = useState(false);
+  // The browser is slow to build it, and nobody sees it yet.
+  const isLater = useLater();
   const invalid = field.error !== undefined;
   return (
     <Field {...field}>
       <InputBox focused={focused} invalid={invalid}>
         <DateLabel iso={value} />
-        <input
-          type="date"
-          aria-label={field.label}
-          aria-invalid={invalid}
-          max="9999-12-31"
-          value={value}
-          style={{ ...cover, opacity: focused ? 1 : 0, background: colors.card, color: colors.text }}
-          onChange={(event) => onChange(event.target.value)}
-          onClick={(event) => event.currentTarget.showPicker?.()}
-          onFocus={() => setFocused(true)}
-          onBlur={() => {
-            setFocused(false);
-            onBlur?.();
-          }}
-        />
+        {isLater && (
+          <input
+            type="date"
+            aria-label={field.label}
+            aria-invalid={invalid}
+            max="9999-12-31"
+            value={value}
+            style={{ ...cover, opacity: focused ? 1 : 0, background: colors.card, color: colors.text }}
+            onChange={(event) => onChange(event.target.value)}
+            onClick={(event) => event.currentTarget.showPicker?.()}
+            onFocus={() => setFocused(true)}
+            onBlur={() => {
+              setFocused(false);
+              onBlur?.();
+            }}
+          />
+        )}
       </InputBox>
     </Field>
   );

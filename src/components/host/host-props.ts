@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { TextProps, ViewProps } from 'react-native';
 
 export type Spoken = Pick<
@@ -32,4 +32,18 @@ export type WordsProps = Spoken & { 'aria-level'?: number } & Pick<
 export interface ScrollerProps {
   contentStyle: ViewProps['style'];
   children: ReactNode;
+}
+
+/** As many as a tall phone shows. */
+export const FIRST_ROWS = 10;
+
+export interface ListProps<Item> extends Pick<ScrollerProps, 'contentStyle'> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  renderRow: (item: Item, index: number) => ReactElement;
+  /** Names the filter. A new one draws its first rows before the rest. */
+  view?: string;
+  header: ReactElement;
+  empty?: ReactElement;
+  onEndReached?: () => void;
 }

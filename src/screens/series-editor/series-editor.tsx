@@ -10,6 +10,7 @@ import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Line } from '@/components/stack';
 import { SwitchRow } from '@/components/toggles';
+import { useLater } from '@/components/use-later';
 import { civil } from '@/domain/calendar/day';
 import type { Series } from '@/domain/records';
 import { keptOverdue } from '@/domain/series/edit';
@@ -100,6 +101,7 @@ export function SeriesEditor({ kind, original, proposal, onOutdated }: Props) {
   const nextDates = nextDatesOf(form.values, initial, live ?? original, format);
   const decorate = (name: 'name' | 'amount' | 'date', field: ReactNode) =>
     proposal?.decorate(name, field, form) ?? field;
+  const isLater = useLater();
   const isBill = kind === 'bill';
   const overdue = live && isBill && !live.autopay ? keptOverdue(live, { today: format.today, holidays }) : [];
   const keepsItsDay =
@@ -161,8 +163,8 @@ export function SeriesEditor({ kind, original, proposal, onOutdated }: Props) {
         </Rows>
       )}
       <EditorOptions kind={kind} form={form} nextDatesText={nextDatesText(nextDates, format)} />
-      {live && <OpenDates series={live} onOpen={() => setFollowing(true)} />}
-      {canStop && <Button kind="secondary" label="Stop future ones" onPress={() => stop(live)} />}
+      {isLater && live && <OpenDates series={live} onOpen={() => setFollowing(true)} />}
+      {isLater && canStop && <Button kind="secondary" label="Stop future ones" onPress={() => stop(live)} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { Card, Section } from '@/components/card';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { useLater } from '@/components/use-later';
 
 import { DataSection } from './data-section';
 import { PlanSection } from './plan-section';
@@ -13,15 +14,19 @@ export function Settings() {
     <Screen title="Settings">
       <PlanSection />
       <RemindersSection />
-      <BackupSection />
-      <DataSection />
-      <Section title="Disclaimer">
-        <Card>
-          <Text variant="small" color="muted">
-            {DISCLAIMER}
-          </Text>
-        </Card>
-      </Section>
+      {useLater() && (
+        <>
+          <BackupSection />
+          <DataSection />
+          <Section title="Disclaimer">
+            <Card>
+              <Text variant="small" color="muted">
+                {DISCLAIMER}
+              </Text>
+            </Card>
+          </Section>
+        </>
+      )}
     </Screen>
   );
 }

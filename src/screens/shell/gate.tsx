@@ -7,8 +7,8 @@ import { useStoreState } from '@/store/session';
 
 import { BannerFrame } from './banner';
 import { FigureAnnouncer } from './figure-announcer';
-import { warmUp } from './rare-screens';
 import { useBanner } from './use-banner';
+import { warmUp } from './warm-up';
 import { Onboarding } from '../onboarding/onboarding';
 import { Recovery } from '../recovery/recovery';
 

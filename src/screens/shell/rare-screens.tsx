@@ -1,5 +1,3 @@
 /** A phone has all its code at hand. */
 export { ImportScreen } from '../import/import-screen';
 export { Scan } from '../scan/scan';
-
-export function warmUp() {}

@@ -19,22 +19,4 @@ const importing = later(async () => (await import('../import/import-screen')).Im
 export const Scan = scan.Screen;
 export const ImportScreen = importing.Screen;
 
-const AFTER_START_MS = 500;
-
-/** Once the figure is up, loads what the first taps would wait for. A tap meets any failure again. */
-export function warmUp() {
-  setTimeout(
-    () =>
-      void Promise.allSettled([
-        import('../bills/bills'),
-        import('../forecast/forecast'),
-        import('../settings/settings'),
-        import('../activity/activity'),
-        import('../series-editor/editor-route'),
-        import('../paydays/paydays'),
-        scan.load(),
-        importing.load(),
-      ]),
-    AFTER_START_MS,
-  );
-}
+export const loadRareScreens = () => Promise.all([scan.load(), importing.load()]);
