@@ -27,6 +27,21 @@ export interface BalanceOffer {
 export const isForeign = ({ currency }: FileContents, { settings }: Household) =>
   currency !== null && currency !== settings.currency;
 
+/** Pay this much lower is no longer the same pay with other hours or deductions. */
+const USUAL_SPREAD = 1.15;
+const PAYCHECKS_COMPARED = 6;
+
+/** The lowest of the other recent paychecks, when the proposed amount is a single one far below them. */
+function usualPay({ kind, payments, amountCents }: Proposal): Cents | null {
+  const [lowest, ...others] = payments
+    .slice(-PAYCHECKS_COMPARED)
+    .map(({ cents }) => cents)
+    .sort((a, b) => a - b);
+  const [usual = 0] = others;
+  const isOutlier = lowest === amountCents && others.length > 1 && usual > amountCents * USUAL_SPREAD;
+  return kind === 'income' && isOutlier ? usual : null;
+}
+
 export function reviewItems(
   file: FileContents,
   household: Household,
@@ -38,7 +53,9 @@ export function reviewItems(
   // Typed pay that the file does not explain may already include the file's other incomes.
   const hasUnexplainedPay =
     household.series.some((it) => it.kind === 'income' && !matched.has(it)) ||
-    [...matches].some(([it, series]) => it.kind === 'income' && series.amountCents > it.amountCents * 1.15);
+    [...matches].some(
+      ([it, series]) => it.kind === 'income' && series.amountCents > it.amountCents * USUAL_SPREAD,
+    );
 
   return file.proposals.map((proposal) => {
     const { kind, amountCents, lapse } = proposal;
@@ -47,6 +64,13 @@ export function reviewItems(
       const lowersFigure =
         kind === 'bill' ? amountCents > existing.amountCents : amountCents < existing.amountCents;
       const isOpen = household.series.includes(existing);
+      const usual = isOpen ? usualPay(proposal) : null;
+      if (usual !== null) {
+        // One short paycheck is not the new usual. The others may still show that the plan is too high.
+        return usual < existing.amountCents
+          ? { proposal: { ...proposal, amountCents: usual }, existing, ticked: lapse !== 'stopped' }
+          : { proposal, existing, ticked: false };
+      }
       return {
         proposal,
         existing: isOpen ? existing : { ...existing, amountCents },
