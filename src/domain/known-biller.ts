@@ -41,6 +41,18 @@ function occurrenceFor(bill: Series, due: Day | undefined, holidays: HolidayRegi
   return due - before.date <= after.date - due ? before : after;
 }
 
+/** The payment of each bill that a scanned date would stand for, the nearest to that date first. */
+export function nearestPayments(
+  { series, settings }: Pick<Household, 'series' | 'settings'>,
+  due: Day | undefined,
+  today: Day,
+): Occurrence[] {
+  const distance = ({ date }: Occurrence) => Math.abs(date - (due ?? today));
+  return series
+    .flatMap((it) => (it.kind === 'bill' && occurrenceFor(it, due, settings.holidays, today)) || [])
+    .sort((a, b) => distance(a) - distance(b));
+}
+
 /** What a scanned bill may stand for: "Water" for "Thames Water Ltd", unless there is a "Thames Water". */
 export function knownOccurrences(
   { series, settings }: Household,

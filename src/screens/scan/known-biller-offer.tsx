@@ -1,14 +1,18 @@
+import { useState } from 'react';
+
 import { Button } from '@/components/button';
 import type { Form } from '@/components/form/use-form';
 import { useFormat } from '@/components/format';
 import { Notice } from '@/components/notice';
+import { useSheets } from '@/components/sheet/sheet-host';
 import { readAmount, readDay, readName } from '@/domain/input';
-import { knownOccurrences } from '@/domain/known-biller';
+import { knownOccurrences, nearestPayments } from '@/domain/known-biller';
 import { refOf } from '@/domain/series/occurrences';
 import { changeOccurrence } from '@/store/commands/occurrence';
 import type { Command } from '@/store/draft';
 import { useHousehold } from '@/store/hooks';
 
+import { BillPicker } from './bill-picker';
 import type { EditorValues } from '../series-editor/editor-values';
 
 interface Props {
@@ -20,16 +24,22 @@ interface Props {
 export function KnownBillerOffer({ form, commit }: Props) {
   const household = useHousehold();
   const format = useFormat();
+  const sheets = useSheets();
+  const [pickedId, setPickedId] = useState<string | null>(null);
   const { values } = form;
   const name = readName(values.name);
-  if ('error' in name) return null;
-
   const amount = readAmount(values.amount, format.style);
   const day = readDay(values.date, format.today);
   const mistyped = ('error' in amount && values.amount !== '') || ('error' in day && values.date !== '');
   const due = 'value' in day ? day.value : undefined;
 
-  return knownOccurrences(household, { name: name.value, due }, format.today).map((known) => {
+  const picked = household.series.filter(({ id }) => id === pickedId);
+  const payments =
+    picked.length > 0 || 'error' in name
+      ? nearestPayments({ ...household, series: picked }, due, format.today)
+      : knownOccurrences(household, { name: name.value, due }, format.today);
+
+  const offers = payments.map((known) => {
     const { series, totalCents, dueCents, date } = known;
     const change = { date: due ?? date, totalCents: 'value' in amount ? amount.value : totalCents };
     const same = change.date === date && change.totalCents === totalCents;
@@ -63,4 +73,20 @@ export function KnownBillerOffer({ form, commit }: Props) {
       </Notice>
     );
   });
+  const pick = () =>
+    sheets.show(<BillPicker payments={nearestPayments(household, due, format.today)} onPick={setPickedId} />);
+
+  return (
+    <>
+      {offers}
+      {household.series.some(({ kind }) => kind === 'bill') && (
+        <Button
+          compact
+          kind={offers.length > 0 ? 'plain' : 'soft'}
+          label={offers.length > 0 ? 'It is another of my bills' : 'This is one of my bills'}
+          onPress={pick}
+        />
+      )}
+    </>
+  );
 }

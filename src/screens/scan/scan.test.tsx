@@ -206,6 +206,22 @@ test("a known biller's next payment is updated, and no second bill is added", as
   await figureIs('$410.00');
 });
 
+test('a bill kept under another name can be picked and updated', async () => {
+  const bill = (name, first) => ({ name, amount: 100, first, repeat: { every: 1, unit: 'month' } });
+  const others = Array.from({ length: 9 }, (_, index) => bill(`Club ${index}`, '2027-01-20'));
+  await launch({ bills: [...others, bill('Utilities', '2027-01-09')] });
+  await scan(WATER);
+  await type('Amount', '70');
+  await type('Biller', 'Aqua');
+  await tap('This is one of my bills');
+  await see('Search to find the other 2.');
+  await type('Search bills', 'util');
+  await tap(/^Utilities/);
+  await see(/You already have Utilities: \$1\.00 on Jan 9/);
+  await tap('Update Utilities');
+  await figureIs('$380.00');
+});
+
 test('pasted text is read, and what it lacks stays empty', async () => {
   await launch();
   await tap('Scan bill');
