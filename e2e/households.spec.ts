@@ -62,7 +62,9 @@ test('biweekly pay, with rent on the 1st', async ({ app }) => {
   await app.field('Amount').fill('1270');
   await expect(app.text('This fits. Rent stays covered.')).toBeVisible();
   await app.field('Amount').fill('1400');
-  await expect(app.text('This does not fit. You would be $130 short for Phone on Feb 10.')).toBeVisible();
+  await expect(
+    app.text('This does not fit. You would be $130 short by Feb 10, after Rent on Feb 1.'),
+  ).toBeVisible();
   await app.tap('Discard');
 
   await app.reopenOn('2027-01-29');

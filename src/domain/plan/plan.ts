@@ -27,8 +27,6 @@ export interface Warning {
   outflow: Flow | null;
   /** A later day that ends lower still. */
   lowerDay: PlanDay | null;
-  /** The first day that ends lower, which may come before that lowest one. */
-  lowerFrom?: Day;
 }
 
 export interface LookAhead {
@@ -36,8 +34,6 @@ export interface LookAhead {
   outflow: Flow | null;
   /** The outflow's date, or else the low day. */
   date: Day;
-  /** The first day that ends below the floor, when free is negative. */
-  shortFrom: Day | null;
   /** The first planned paycheck, when planned pay explains the whole gap. */
   planned: Flow | null;
 }
@@ -47,12 +43,16 @@ export interface Plan {
   nextPayday: Day | null;
   /** The first day after the window. */
   afterWindow: Day;
+  /** The last day of the look-ahead. */
+  lastDay: Day;
   sum: Sum;
   safeCents: Cents;
   /** Safe to spend, or what the look-ahead leaves when that is less. For widgets and notifications. */
   lowerCents: Cents;
   /** The large figure: one of those two, as the user chose. */
   figureCents: Cents;
+  /** The buffer, plus what is held for save-up bills due after the look-ahead. */
+  floorCents: Cents;
   /** The lowest look-ahead balance, less the floor. */
   freeCents: Cents;
   perDayCents: Cents;
@@ -96,7 +96,6 @@ export function makePlan(household: Household, today: Day): Plan {
       freeCents,
       outflow,
       date: outflow?.date ?? low.date,
-      shortFrom: days.find((day) => day.sureCents < floorCents)?.date ?? null,
       planned: planned && safeCents - sum.plusPlannedCents <= freeCents ? planned : null,
     };
   }
@@ -110,10 +109,12 @@ export function makePlan(household: Household, today: Day): Plan {
     today,
     nextPayday,
     afterWindow,
+    lastDay,
     sum,
     safeCents,
     lowerCents,
     figureCents: holdBack ? lowerCents : safeCents,
+    floorCents,
     freeCents,
     perDayCents: Math.max(0, Math.floor(perDay)),
     warning: findWarning(forecast, bufferCents),
@@ -154,10 +155,22 @@ function addUp({ account, settings }: Household, inWindow: PlanDay[], saving: Sa
   return { sum, safeCents: beforeSaving - lessSavedCents };
 }
 
+/** The forecast, but on payday, when that is a single day, the pay period that is starting. */
+export function daysToPayday(
+  { forecast, days, today, nextPayday }: Plan,
+  { settings }: Household,
+): PlanDay[] {
+  if (nextPayday !== today) return forecast;
+  const following = days.findIndex(
+    ({ date, flows }) =>
+      date > today && flows.some((flow) => flow.occurrence?.series.id === settings.mainIncomeId),
+  );
+  return following < 0 ? days : days.slice(0, following + 1);
+}
+
 export function findWarning(days: readonly PlanDay[], bufferCents: Cents): Warning | null {
   const day = days.find(({ sureCents }) => sureCents < bufferCents);
   if (!day) return null;
   const lowest = lowestDay(days);
-  const lowerFrom = days.find(({ sureCents }) => sureCents < day.sureCents)?.date;
-  return { day, outflow: largestOutflow([day]), lowerDay: lowest === day ? null : lowest, lowerFrom };
+  return { day, outflow: largestOutflow([day]), lowerDay: lowest === day ? null : lowest };
 }

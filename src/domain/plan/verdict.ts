@@ -3,16 +3,44 @@ import { sumCents } from '../money/money-format';
 import type { Household, WhatIf } from '../records';
 import { type Flow, lowestDay, type PlanDay, walkDays } from './flows';
 import { LOOK_AHEAD_AFTER_PAYDAY, type Plan } from './plan';
+import { dipTo } from './shortfall';
+import { byDay, onDay } from './wording';
 
 export interface Verdict {
   fits: boolean;
   text: string;
 }
 
-const flowsOf = (days: PlanDay[], kind: Flow['kind']) =>
-  days.flatMap((day) => day.flows).filter((flow) => flow.kind === kind);
+/** A purchase is followed this far, as a quarterly or yearly bill can lie just past the look-ahead. */
+const FAR_DAYS = 92;
 
-const largestBill = (days: PlanDay[]) => flowsOf(days, 'bill').sort((a, b) => a.cents - b.cents)[0];
+/** Of equal bills, the first. */
+function largestBill(days: readonly PlanDay[]): Flow | undefined {
+  let largest: Flow | undefined;
+  for (const day of days)
+    for (const flow of day.flows)
+      if (flow.kind === 'bill' && flow.cents < (largest?.cents ?? 0)) largest = flow;
+  return largest;
+}
+
+/** What the lowest of these days lacks, by when and for which bill. It ends a sentence that starts "you would". */
+function lackText(days: PlanDay[], plan: Plan, format: Format): string {
+  const bufferCents = plan.sum.lessBufferCents;
+  const low = lowestDay(days);
+  const bill = largestBill(dipTo(low, days, bufferCents));
+  const when =
+    bill && bill.date < low.date
+      ? `${byDay(low.date, format)}, after ${bill.name} ${onDay(bill.date, format)}`
+      : `${bill ? `for ${bill.name} ` : ''}${onDay(low.date, format)}`;
+  const until = plan.unconfirmedPay.length > 0 ? ', until your pay arrives' : '';
+  if (low.sureCents >= 0)
+    return `use ${format.short(bufferCents - low.sureCents)} of your buffer ${when}${until}.`;
+
+  // Within the look-ahead it is taken from the floor, so that it is the amount that Home will ask for.
+  const floorCents = low.date <= plan.lastDay ? plan.floorCents : bufferCents;
+  const buffer = bufferCents > 0 ? ` That includes your ${format.short(bufferCents)} buffer.` : '';
+  return `be ${format.short(floorCents - low.sureCents)} short ${when}${until}.${buffer}`;
+}
 
 /** In one line, whether a what-if fits. `staged` is the household with it. */
 export function verdictOn(
@@ -21,33 +49,29 @@ export function verdictOn(
   { before, after }: Record<'before' | 'after', Plan>,
   format: Format,
 ): Verdict {
-  const { today } = before;
+  const { today, lastDay } = after;
   const { bufferCents } = staged.settings;
-  const isPurchase = kind === 'purchase';
-  // A purchase beyond the look-ahead changes none of the plan's figures, which does not make it fit.
-  const lastDay = today + after.days.length - 1;
-  const through = date < after.afterWindow ? lastDay : Math.max(lastDay, date + LOOK_AHEAD_AFTER_PAYDAY);
-  const walk = isPurchase ? walkDays(staged, today, through) : after.days;
-  const days = isPurchase ? walk.slice(Math.max(0, date - today)) : walk;
+  const dips = (days: PlanDay[]) => lowestDay(days).sureCents < bufferCents;
 
-  const low = lowestDay(days);
-  if (low.sureCents < bufferCents) {
-    const bill = largestBill([low]);
-    // From the look-ahead's floor, so that it is the amount that Home will ask for.
-    const floorCents = lowestDay(after.days).sureCents - after.freeCents;
-    const short = `${format.short(floorCents - low.sureCents)} short`;
-    const when = low.date === today ? 'today' : `on ${format.day(low.date)}`;
-    const until = after.unconfirmedPay.length > 0 ? ', until your pay arrives' : '';
-    const gap = `${short} ${bill ? `for ${bill.name} ` : ''}${when}${until}`;
-    const text = isPurchase ? `This does not fit. You would be ${gap}.` : `You would still be ${gap}.`;
-    return { fits: false, text };
+  if (kind === 'paycheck') {
+    if (dips(after.days))
+      return { fits: false, text: `You would still ${lackText(after.days, after, format)}` };
+    const covered = `Your bills are covered without it, through ${format.day(lastDay)}.`;
+    return { fits: true, text: dips(before.days) ? 'This would close the gap.' : covered };
   }
-  if (!isPurchase) {
-    const wasShort = lowestDay(before.days).sureCents < bufferCents;
-    return {
-      fits: true,
-      text: wasShort ? 'This would close the gap.' : 'Your bills are covered without it.',
-    };
+
+  // A purchase beyond the look-ahead changes none of the plan's figures, which does not make it fit.
+  const nearEnd = date < after.afterWindow ? lastDay : Math.max(lastDay, date + LOOK_AHEAD_AFTER_PAYDAY);
+  // With no payday the plan holds no wages, and every household would run out.
+  const farEnd = after.nextPayday === null ? nearEnd : Math.max(nearEnd, today + FAR_DAYS);
+  const walk = farEnd === lastDay ? after.days : walkDays(staged, today, farEnd);
+  const days = walk.slice(Math.max(0, date - today));
+  const near = days.filter((day) => day.date <= nearEnd);
+
+  if (dips(near)) {
+    // Using the buffer is not the news when a later bill would bounce.
+    const worst = lowestDay(near).sureCents >= 0 && lowestDay(days).sureCents < 0 ? days : near;
+    return { fits: false, text: `This does not fit. You would ${lackText(worst, after, format)}` };
   }
 
   const fromSavings = Math.max(
@@ -60,6 +84,9 @@ export function verdictOn(
     return { fits: false, text: `This takes ${format.short(fromSavings)} of what is saved for ${name}.` };
   }
 
+  if (dips(days))
+    return { fits: false, text: `This fits for now, but you would ${lackText(days, after, format)}` };
+
   let plannedCents = 0;
   for (const day of walk) {
     plannedCents += sumCents(day.flows, (flow) =>
@@ -69,5 +96,6 @@ export function verdictOn(
       return { fits: false, text: 'This fits only if your planned pay comes.' };
   }
   const bill = largestBill(days);
-  return { fits: true, text: bill ? `This fits. ${bill.name} stays covered.` : 'This fits.' };
+  const covered = bill ? ` ${bill.name} stays covered.` : '';
+  return { fits: true, text: `This fits.${covered} Checked through ${format.day(farEnd)}.` };
 }

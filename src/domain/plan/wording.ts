@@ -1,9 +1,11 @@
+import type { Day } from '../calendar/day';
 import { countOf } from '../calendar/day-format';
 import type { Format } from '../format';
-import type { Cents } from '../money/money-format';
+import { type Cents, sumCents } from '../money/money-format';
 import { type Phrase, phrase } from '../phrase';
-import { lowestDay } from './flows';
+import { largestOutflow, lowestDay } from './flows';
 import type { LookAhead, Plan, Warning } from './plan';
+import { dipTo, type Need, needsOf } from './shortfall';
 
 export function countdownText({ nextPayday, today, afterWindow }: Plan): string {
   if (nextPayday === null) return `Next ${afterWindow - today} days`;
@@ -24,27 +26,48 @@ export function warningPhrase(
   return phrase`${first} It falls to ${format.short(lowerDay.sureCents)} on ${[format.day(lowerDay.date)]}.`;
 }
 
+export const onDay = (day: Day, format: Format) => (day === format.today ? 'today' : `on ${format.day(day)}`);
+export const byDay = (day: Day, format: Format) => (day === format.today ? 'today' : `by ${format.day(day)}`);
+
 /** How much more is needed, and by when, for no day to end below the buffer. */
-export function remedyText(
-  { day, lowerDay, lowerFrom }: Warning,
-  bufferCents: Cents,
-  format: Format,
-): string {
-  const by = day.date === format.today ? 'today' : `by ${format.day(day.date)}`;
-  const first = `${format.short(bufferCents - day.sureCents)} more ${by}`;
-  if (!lowerDay) return `${first} would clear it.`;
-  const all = `${format.short(bufferCents - lowerDay.sureCents)} in all by ${format.day(lowerFrom ?? lowerDay.date)}`;
-  return `${first}, and ${all}, would clear it.`;
+export function remedyText(needs: readonly Need[], format: Format): string | undefined {
+  const [first, ...later] = needs;
+  if (!first) return undefined;
+  const start = `${format.short(first.cents)} more ${byDay(first.date, format)}`;
+  const last = later.at(-1);
+  if (!last) return `${start} would clear it.`;
+  // With days between the two, the first amount does not last until the second is due.
+  const link = later.length > 1 ? 'rising to' : 'and';
+  return `${start}, ${link} ${format.short(last.cents)} in all ${byDay(last.date, format)}, would clear it.`;
+}
+
+/** Says that a line leaves out the pay that is due, if there is any. */
+function duePayText({ unconfirmedPay }: Plan, format: Format): string {
+  const due = sumCents(unconfirmedPay, ({ dueCents }) => dueCents);
+  return due > 0 ? ` That is until your pay arrives: the ${format.short(due)} due is not counted yet.` : '';
+}
+
+/** What lies behind a shortfall. Where the warning has named its start, this names its worst part. */
+function causeText({ days, floorCents, warning }: Plan, format: Format): string {
+  const [first, ...later] = needsOf(days, floorCents);
+  if (first && later.length > 0 && !warning) {
+    const bill = first.outflow ? `, for ${first.outflow.name}` : '';
+    return ` It starts with ${format.short(first.cents)} ${onDay(first.date, format)}${bill}.`;
+  }
+  const cause = largestOutflow(dipTo(lowestDay(days), days, floorCents));
+  if (!cause || cause === warning?.outflow) return '';
+  return ` That is after ${cause.name} ${onDay(cause.date, format)}.`;
 }
 
 export function lookAheadPhrase(lookAhead: LookAhead, plan: Plan, format: Format): Phrase {
-  const { freeCents, outflow, planned, shortFrom } = lookAhead;
-  const date = [format.day(lookAhead.date)];
-  if (shortFrom !== null) {
-    const sooner = shortFrom < lookAhead.date ? `, some of it by ${format.day(shortFrom)}` : '';
-    return phrase`You need ${format.short(-freeCents)} more by ${date}${[sooner]}.`;
+  const { freeCents, outflow, planned } = lookAhead;
+  if (freeCents < 0) {
+    const by = byDay(lowestDay(plan.days).date, format);
+    const why = duePayText(plan, format) || causeText(plan, format);
+    return phrase`You need ${format.short(-freeCents)} more ${[by]}.${[why]}`;
   }
 
+  const date = [format.day(lookAhead.date)];
   const gap = format.short(plan.safeCents - freeCents);
   const heldBack = plan.figureCents < plan.safeCents;
   if (planned) {
@@ -57,7 +80,7 @@ export function lookAheadPhrase(lookAhead: LookAhead, plan: Plan, format: Format
   const cause = outflow
     ? [`${outflow.name} on ${date[0]} needs the rest`]
     : [`the rest is needed by ${date[0]}`];
-  return phrase`Only ${format.short(freeCents)} is free: ${cause}.`;
+  return phrase`Only ${format.short(freeCents)} is free: ${cause}.${[duePayText(plan, format)]}`;
 }
 
 /** The room left in an overdraft on the forecast's lowest day, so that bills still to come are counted. */

@@ -49,6 +49,11 @@ export function Chart({ days, bufferCents, endsOnPayday }: Props) {
         </Column>
         <Amount variant="heading" cents={read.balanceCents} />
       </Line>
+      {read.sureCents !== read.balanceCents && (
+        <Text variant="small" color={read.sureCents < bufferCents ? 'warning' : 'muted'}>
+          {`That counts pay that is not in yet. Without it: ${format.money(read.sureCents)}.`}
+        </Text>
+      )}
       <View
         accessible
         role="img"

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Amount } from '@/components/amount';
 import { Rows } from '@/components/card';
@@ -12,7 +13,7 @@ import { Text } from '@/components/text';
 import { SwitchRow } from '@/components/toggles';
 import { civil, clampedDay } from '@/domain/calendar/day';
 import { lowestDay, walkDays } from '@/domain/plan/flows';
-import { findWarning } from '@/domain/plan/plan';
+import { daysToPayday } from '@/domain/plan/plan';
 import { planOf, useHousehold, usePlan } from '@/store/hooks';
 
 import { Chart } from './chart';
@@ -29,7 +30,7 @@ export function Forecast() {
 
   const days = useMemo(() => {
     const shown = withWhatIfs ? household : { ...household, whatIfs: [] };
-    if (months === 0) return planOf(shown, today).forecast;
+    if (months === 0) return daysToPayday(planOf(shown, today), shown);
     const { year, month, date } = civil(today);
     return walkDays(shown, today, clampedDay(year, month + months, date));
   }, [household, withWhatIfs, months, today]);
@@ -50,7 +51,7 @@ export function Forecast() {
           title={format.weekday(day.date)}
           detail={describeFlows(day, format)}
           value={
-            <Column style={{ alignItems: 'flex-end' }}>
+            <Column style={styles.value}>
               <Amount testID="day-balance" cents={day.balanceCents} />
               {day === lowest && (
                 <Text variant="caption" color={day.sureCents < bufferCents ? 'negative' : 'accent'}>
@@ -63,7 +64,7 @@ export function Forecast() {
       )}
     >
       <Segmented label="Range" options={ranges} value={months} onChange={setMonths} />
-      <WarningNotice warning={findWarning(days, bufferCents)} />
+      <WarningNotice days={days} />
       <Chart
         key={months}
         days={days}
@@ -79,3 +80,5 @@ export function Forecast() {
     </ListScreen>
   );
 }
+
+const styles = StyleSheet.create({ value: { alignItems: 'flex-end' } });

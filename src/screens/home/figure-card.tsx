@@ -10,6 +10,7 @@ import { column, radius, space } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
 import { relativeDay } from '@/domain/calendar/day-format';
 import { type Cents, moneyParts } from '@/domain/money/money-format';
+import { type Caption, captionOf } from '@/domain/plan/caption';
 import { isBalanceFresh } from '@/domain/plan/check-in';
 import { countdownText, overdraftText } from '@/domain/plan/wording';
 import { useHousehold, usePlan } from '@/store/hooks';
@@ -17,6 +18,7 @@ import { useHousehold, usePlan } from '@/store/hooks';
 import { LookAheadLine } from './look-ahead-line';
 import { PayPeriodStrip } from './pay-period-strip';
 import { SumSheet } from './sum-sheet';
+import type { DuePay } from './use-due-pay';
 import { CheckInSheet } from '../check-in/check-in-sheet';
 
 const LARGEST_SIZE = 58;
@@ -24,22 +26,23 @@ const LARGEST_SIZE = 58;
 const DIGIT_WIDTH = 0.64;
 const SMALL_PART = 0.5;
 
-function Figure({ cents }: { cents: Cents }) {
+const INKS = { calm: undefined, caution: 'onFigureWarning', short: 'onFigureNegative' } as const;
+
+function Figure({ cents, tone }: { cents: Cents; tone: Caption['tone'] }) {
   const [large, small] = moneyParts(cents, useFormat().style);
   const room = Math.min(useWindowDimensions().width, column.maxWidth) - 2 * (space.l + space.xl);
   const fontSize = Math.min(LARGEST_SIZE, room / (DIGIT_WIDTH * (large.length + small.length * SMALL_PART)));
-  const negative = cents < 0 ? 'onFigureNegative' : undefined;
   return (
     <Text
       testID="figure"
       maxFontSizeMultiplier={1}
-      color={negative ?? 'onFigure'}
+      color={INKS[tone] ?? 'onFigure'}
       style={[styles.figure, { fontSize, lineHeight: fontSize * 1.15 }]}
     >
       {large}
       <Text
         maxFontSizeMultiplier={1}
-        color={negative ?? 'onFigureMuted'}
+        color={INKS[tone] ?? 'onFigureMuted'}
         style={[styles.cents, { fontSize: fontSize * SMALL_PART, lineHeight: fontSize * 1.15 }]}
       >
         {small}
@@ -48,26 +51,21 @@ function Figure({ cents }: { cents: Cents }) {
   );
 }
 
-export function FigureCard() {
+export function FigureCard({ duePay }: { duePay: DuePay | null }) {
   const household = useHousehold();
   const plan = usePlan();
   const format = useFormat();
   const sheets = useSheets();
-  const { figureCents, perDayCents, nextPayday, today } = plan;
+  const { figureCents, today } = plan;
   const { account, settings } = household;
   const fresh = isBalanceFresh(household, today);
   const hasBill = household.series.some(({ kind }) => kind === 'bill');
 
-  let caption: string | null = null;
-  if (figureCents < 0) {
-    const of = settings.bufferCents > 0 ? 'bills and buffer' : 'bills';
-    caption = `${format.short(-figureCents)} short of your ${of}${nextPayday === null ? '' : ' before payday'}`;
-  } else if (hasBill && fresh) {
-    caption =
-      perDayCents > 0
-        ? `${format.short(perDayCents)} a day keeps every bill covered`
-        : 'Nothing to spare per day';
-  }
+  const paid = duePay && {
+    afterWindow: duePay.added.afterWindow,
+    figureCents: duePay.included ? null : duePay.added.figureCents,
+  };
+  const { tone, text } = captionOf(plan, { showsPerDay: hasBill && fresh, paid }, format);
 
   return (
     <Column ground="figure" style={styles.card}>
@@ -85,11 +83,9 @@ export function FigureCard() {
         aria-label={`${format.money(figureCents)} safe to spend. Show the sum`}
         onPress={() => sheets.show(<SumSheet />)}
       >
-        <Figure cents={figureCents} />
+        <Figure cents={figureCents} tone={tone} />
       </Touchable>
-      {caption !== null && (
-        <Text color={figureCents < 0 ? 'onFigureNegative' : 'onFigureMuted'}>{caption}</Text>
-      )}
+      {text !== null && <Text color={INKS[tone] ?? 'onFigureMuted'}>{text}</Text>}
       {settings.overdraftCents > 0 && (
         <Text variant="small" color="onFigureMuted">
           {overdraftText(plan, settings.overdraftCents, format)}

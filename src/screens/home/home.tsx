@@ -11,17 +11,19 @@ import { PayArrival } from './pay-arrival';
 import { QuickActions } from './quick-actions';
 import { SavingUp } from './saving-up';
 import { StagedWhatIfs } from './staged-what-ifs';
+import { useDuePay } from './use-due-pay';
 import { BackupNudge } from '../backup/backup-nudge';
 import { GotPaidButton } from '../money-moved/got-paid-button';
 import { WarningNotice } from '../shared/warning-notice';
 
 export function Home() {
-  const { warning, nextPayday } = usePlan();
+  const { forecast, days, figureCents, nextPayday } = usePlan();
+  const duePay = useDuePay();
   return (
     <Screen>
-      <PayArrival />
-      <FigureCard />
-      <WarningNotice warning={warning} />
+      {duePay && <PayArrival {...duePay} />}
+      <FigureCard duePay={duePay} />
+      <WarningNotice days={forecast} through={days} statedCents={-figureCents} />
       <QuickActions />
       {nextPayday === null && <GotPaidButton />}
       <StagedWhatIfs />

@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '@/components/format';
 import { Icon } from '@/components/icon';
 import { Column, Line } from '@/components/stack';
-import { PhraseText, Text } from '@/components/text';
+import { PhraseText } from '@/components/text';
 import { radius, space } from '@/components/theme';
-import { Touchable } from '@/components/touchable';
 import { lookAheadPhrase } from '@/domain/plan/wording';
 import { changeSettings } from '@/store/commands/setup';
 import { useHousehold, usePlan } from '@/store/hooks';
 
+import { InlineLink } from '../shared/inline-link';
 import { useActions } from '../shared/use-actions';
 
 export function LookAheadLine() {
@@ -20,24 +20,22 @@ export function LookAheadLine() {
   const { save, report } = useActions();
   if (!plan.lookAhead) return null;
 
+  const words = lookAheadPhrase(plan.lookAhead, plan, format);
+  // A shortfall before payday leads, and this one comes after it.
+  if (plan.figureCents < 0)
+    return <PhraseText phrase={words} variant="small" color="onFigureMuted" style={styles.aside} />;
+
   return (
     <Line ground="figureWell" style={styles.well}>
       <Icon glyph={ShieldAlert} color="onFigureWarning" size={20} />
       <Column grow>
-        <PhraseText
-          phrase={lookAheadPhrase(plan.lookAhead, plan, format)}
-          variant="small"
-          color="onFigureWarning"
-        />
+        <PhraseText phrase={words} variant="small" color="onFigureWarning" />
         {plan.lowerCents < plan.safeCents && (
-          <Touchable
-            style={styles.link}
+          <InlineLink
+            label={holdBack ? 'Stop holding this back' : 'Always hold this back'}
+            color="onFigureWarning"
             onPress={() => report(save(changeSettings({ holdBack: !holdBack })))}
-          >
-            <Text variant="label" color="onFigureWarning" style={styles.underlined}>
-              {holdBack ? 'Stop holding this back' : 'Always hold this back'}
-            </Text>
-          </Touchable>
+          />
         )}
       </Column>
     </Line>
@@ -46,6 +44,5 @@ export function LookAheadLine() {
 
 const styles = StyleSheet.create({
   well: { alignItems: 'flex-start', borderRadius: radius.m, marginTop: space.s, padding: space.m },
-  link: { paddingVertical: space.m, marginTop: -space.s, marginBottom: -space.m },
-  underlined: { textDecorationLine: 'underline' },
+  aside: { marginTop: space.s },
 });

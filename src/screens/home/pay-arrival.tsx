@@ -2,45 +2,32 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { useFormat } from '@/components/format';
 import { useSheets } from '@/components/sheet/sheet-host';
-import { Line } from '@/components/stack';
+import { Column, Line } from '@/components/stack';
 import { Heading, PhraseText } from '@/components/text';
 import { relativeDay } from '@/domain/calendar/day-format';
 import { phrase } from '@/domain/phrase';
-import { mayBeInBalance } from '@/domain/plan/check-in';
-import { refOf } from '@/domain/series/occurrences';
-import { settle } from '@/store/commands/occurrence';
-import { useHousehold, usePlan, usePreview } from '@/store/hooks';
+import { usePlan } from '@/store/hooks';
 
+import type { DuePay } from './use-due-pay';
 import { CheckInSheet } from '../check-in/check-in-sheet';
 import { OccurrenceSheet } from '../occurrence/occurrence-sheet';
+import { SettleSheet } from '../occurrence/settle-sheet';
 import { useSettle } from '../shared/use-settle';
 
-export function PayArrival() {
-  const plan = usePlan();
-  const [pay, ...more] = plan.unconfirmedPay;
-  const household = useHousehold();
+export function PayArrival({ pay, added, included }: DuePay) {
+  const more = usePlan().unconfirmedPay.slice(1);
   const format = useFormat();
   const sheets = useSheets();
   const markReceived = useSettle();
-  const once = usePreview(pay ? settle(refOf(pay)) : null);
-  const included = usePreview(
-    pay && mayBeInBalance(household, pay) ? settle(refOf(pay), { inBalance: true }) : null,
-  );
-  if (!pay || !once) return null;
 
   const due = `${pay.series.name} (${format.short(pay.dueCents)}) ${pay.date < format.today ? 'was' : 'is'} due ${relativeDay(pay.date, format.today)}`;
   const others = more.length > 0 ? `, and ${more.length} more since` : '';
-  // On payday the window grows with the pay, which can make the pay seem to lower the figure.
-  const longer =
-    once.afterWindow > plan.afterWindow
-      ? ` That allows for the bills through ${format.day(once.afterWindow - 1)}.`
-      : '';
   return (
     <Card>
       <Heading>Did your paycheck arrive?</Heading>
       <PhraseText
         color="muted"
-        phrase={phrase`${[due + others]}. Once it is in, safe to spend is ${format.money(once.figureCents)}.${[longer]}`}
+        phrase={phrase`${[due + others]}. Once it is in, safe to spend is ${format.money(added.figureCents)}.`}
       />
       {included && (
         <PhraseText
@@ -48,16 +35,25 @@ export function PayArrival() {
           phrase={phrase`If your balance has it already, that is ${format.money(included.figureCents)}.`}
         />
       )}
-      <Line gap="s" wrap>
-        <Button grow compact label="Yes, it arrived" onPress={() => markReceived(pay)} />
-        <Button
-          grow
-          compact
-          kind="secondary"
-          label="Other answers"
-          onPress={() => sheets.show(<OccurrenceSheet occurrence={pay} />)}
-        />
-      </Line>
+      <Column gap="s">
+        <Button compact label="Yes, it arrived" onPress={() => markReceived(pay)} />
+        <Line gap="s" wrap>
+          <Button
+            grow
+            compact
+            kind="secondary"
+            label="A different amount"
+            onPress={() => sheets.show(<SettleSheet askAmount occurrence={pay} />)}
+          />
+          <Button
+            grow
+            compact
+            kind="secondary"
+            label="Other answers"
+            onPress={() => sheets.show(<OccurrenceSheet occurrence={pay} />)}
+          />
+        </Line>
+      </Column>
       {more.length > 0 && (
         <Button
           compact

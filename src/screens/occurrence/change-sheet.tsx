@@ -63,6 +63,11 @@ export function ChangeSheet({ occurrence, what }: { occurrence: Occurrence; what
           onSubmitEditing={form.submit}
         />
       )}
+      {what === 'amount' && series.kind === 'income' && date <= format.today && (
+        <Text variant="small" color="muted">
+          This does not mark it received, and it counts only once you do.
+        </Text>
+      )}
       {series.rule.repeat && (
         <Text variant="small" color="muted">
           Only this one changes.

@@ -26,8 +26,18 @@ import { useActions } from '../shared/use-actions';
 import { settledText } from '../shared/use-settle';
 
 const WORDS = {
-  bill: { settle: 'Pay all or part', move: 'Move to another day', skip: 'Skip this one' },
-  income: { settle: 'It arrived', move: 'Expect it on another day', skip: 'Not coming' },
+  bill: {
+    settle: 'Pay all or part',
+    move: 'Move to another day',
+    amount: 'Another amount this time',
+    skip: 'Skip this one',
+  },
+  income: {
+    settle: 'It arrived',
+    move: 'Expect it on another day',
+    amount: 'Expect another amount',
+    skip: 'Not coming',
+  },
 };
 
 /** All that can happen to one occurrence. */
@@ -64,9 +74,7 @@ export function OccurrenceSheet({ occurrence, inEditor }: { occurrence: Occurren
         {choice(Check, words.settle, () => show(<SettleSheet occurrence={occurrence} />))}
         {mayHaveMoved && choice(Wallet, 'Already in my balance', inBalance)}
         {choice(CalendarClock, words.move, () => show(<ChangeSheet occurrence={occurrence} what="date" />))}
-        {choice(Coins, 'Another amount this time', () =>
-          show(<ChangeSheet occurrence={occurrence} what="amount" />),
-        )}
+        {choice(Coins, words.amount, () => show(<ChangeSheet occurrence={occurrence} what="amount" />))}
         {choice(SkipForward, words.skip, () =>
           done(skip(ref), `${series.name} on ${format.day(date)} skipped.`),
         )}

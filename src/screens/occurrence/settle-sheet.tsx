@@ -21,8 +21,16 @@ const WORDS = {
   income: { verb: 'received', open: 'Still to come', closed: 'Not coming' },
 };
 
-/** Marks a bill paid or pay received, with the amount that really moved. `typed` is that, if known. */
-export function SettleSheet({ occurrence, typed }: { occurrence: Occurrence; typed?: string }) {
+interface Props {
+  occurrence: Occurrence;
+  /** The amount that really moved, if known. */
+  typed?: string;
+  /** The user has said that the amount differs, so its field starts with the focus. */
+  askAmount?: boolean;
+}
+
+/** Marks a bill paid or pay received, with the amount that really moved. */
+export function SettleSheet({ occurrence, typed, askAmount }: Props) {
   const household = useHousehold();
   const format = useFormat();
   const plan = usePlan();
@@ -65,6 +73,7 @@ export function SettleSheet({ occurrence, typed }: { occurrence: Occurrence; typ
       summary={<BeforeAfter label="Safe to spend" before={plan.figureCents} after={after?.figureCents} />}
     >
       <AmountField
+        autoFocus={askAmount}
         selectTextOnFocus
         label={`Amount ${words.verb}`}
         {...form.field('amount')}

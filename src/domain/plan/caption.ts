@@ -1,0 +1,44 @@
+import type { Day } from '../calendar/day';
+import type { Format } from '../format';
+import type { Plan } from './plan';
+import type { Cents } from '../money/money-format';
+
+/** The line under the figure. Its tone is the figure's too. */
+export interface Caption {
+  tone: 'calm' | 'caution' | 'short';
+  text: string | null;
+}
+
+interface Context {
+  /** There is a bill, and the balance is fresh. */
+  showsPerDay: boolean;
+  /** The plan once the pay that is due is in, and its figure unless that is in doubt. */
+  paid: { afterWindow: Day; figureCents: Cents | null } | null;
+}
+
+function paydayText({ afterWindow }: Plan, paid: Context['paid'], format: Format): string {
+  if (!paid || paid.afterWindow <= afterWindow) return 'For today only, until your pay is in.';
+  const through = `through ${format.day(paid.afterWindow - 1)}`;
+  const then =
+    paid.figureCents === null ? 'it allows for the bills' : `it is ${format.money(paid.figureCents)}`;
+  return `For today only. Once your pay is in, ${then} ${through}.`;
+}
+
+export function captionOf(plan: Plan, { showsPerDay, paid }: Context, format: Format): Caption {
+  const { figureCents, freeCents, perDayCents, nextPayday, today } = plan;
+  const isPayday = nextPayday === today;
+  if (figureCents < 0) {
+    const of = plan.sum.lessBufferCents > 0 ? 'bills and buffer' : 'bills';
+    const when = isPayday ? ' until your pay arrives' : nextPayday === null ? '' : ' before payday';
+    return { tone: 'short', text: `You are short of your ${of}${when}` };
+  }
+  // Until the pay is received the window is one day, so the figure allows for no later bill.
+  if (isPayday) return { tone: 'caution', text: paydayText(plan, paid, format) };
+  if (freeCents < 0 && figureCents > 0) {
+    const why = plan.unconfirmedPay.length > 0 ? ' until your pay arrives' : ': bills ahead need it all';
+    return { tone: 'caution', text: `None of this is spare${why}` };
+  }
+  if (!showsPerDay) return { tone: 'calm', text: null };
+  const perDay = `${format.short(perDayCents)} a day keeps every bill covered through ${format.day(plan.lastDay)}`;
+  return { tone: 'calm', text: perDayCents > 0 ? perDay : 'Nothing to spare per day' };
+}

@@ -1,0 +1,43 @@
+import { screen, waitFor } from 'expo-router/testing-library';
+
+import { MONTHLY } from './support/household';
+import { launch, tap, type } from './support/phone-app';
+
+const bill = (name, amount, first) => ({ name, amount, first, repeat: MONTHLY });
+const PAYDAY = {
+  today: '2026-12-30',
+  incomes: [{ name: 'Pay', amount: 100000, first: '2027-01-06', repeat: { every: 2, unit: 'week' } }],
+  bills: [bill('Rent', 120000, '2027-01-09'), bill('Phone', 4000, '2027-01-12')],
+};
+
+test('a short paycheck is received from the payday card, and its shortfall is stated once', async () => {
+  await launch(PAYDAY);
+  await screen.findByText('For today only. Once your pay is in, it is $210.00 through Jan 19.');
+  await tap('A different amount');
+  await type('Amount received', '600');
+  await tap('Mark received');
+  await waitFor(() => expect(screen.getByTestId('figure')).toHaveTextContent('−$190.00'));
+  await screen.findByText('You are short of your bills and buffer before payday');
+  expect(screen.queryByText(/would clear it/)).toBeNull();
+
+  await tap('What is needed by when');
+  const needs = await screen.findAllByTestId('need');
+  expect(needs.map(({ props }) => props.children)).toEqual(['$150.00', '$190.00']);
+});
+
+test("payday's forecast shows the period ahead, and its low point with and without the pay", async () => {
+  await launch(PAYDAY, '/forecast');
+  await screen.findByText('Lowest: Tue, Jan 12');
+  await screen.findByText(/^That counts pay that is not in yet\. Without it: −\u2060?\$740\.00\.$/);
+});
+
+test('saving up is in view for a bill that comes less often than monthly', async () => {
+  await launch();
+  await tap('Add bill');
+  await screen.findByLabelText('Biller');
+  expect(screen.queryByText('Save up')).toBeNull();
+  await tap('Yearly', 'radio');
+  await screen.findByText('Save up');
+  await tap('More options');
+  expect(screen.getAllByText('Save up')).toHaveLength(1);
+});
