@@ -17,7 +17,7 @@ test('a short paycheck is received from the payday card, and its shortfall is st
   await type('Amount received', '600');
   await tap('Mark received');
   await waitFor(() => expect(screen.getByTestId('figure')).toHaveTextContent('−$190.00'));
-  await screen.findByText('You are short of your bills and buffer before payday');
+  await screen.findByText('$190 short of your bills and buffer before payday');
   expect(screen.queryByText(/would clear it/)).toBeNull();
 
   await tap('What is needed by when');
@@ -28,7 +28,7 @@ test('a short paycheck is received from the payday card, and its shortfall is st
 test("payday's forecast shows the period ahead, and its low point with and without the pay", async () => {
   await launch(PAYDAY, '/forecast');
   await screen.findByText('Lowest: Tue, Jan 12');
-  await screen.findByText(/^That counts pay that is not in yet\. Without it: −\u2060?\$740\.00\.$/);
+  await screen.findByText(/^Without the pay that is due: −\u2060?\$740\.00$/);
 });
 
 test('saving up is in view for a bill that comes less often than monthly', async () => {

@@ -30,12 +30,14 @@ export function captionOf(plan: Plan, { showsPerDay, paid }: Context, format: Fo
   if (figureCents < 0) {
     const of = plan.sum.lessBufferCents > 0 ? 'bills and buffer' : 'bills';
     const when = isPayday ? ' until your pay arrives' : nextPayday === null ? '' : ' before payday';
-    return { tone: 'short', text: `You are short of your ${of}${when}` };
+    // With the look-ahead's amount on the card too, the figure is not said twice.
+    const lead = plan.lookAhead ? 'You are' : format.short(-figureCents);
+    return { tone: 'short', text: `${lead} short of your ${of}${when}` };
   }
   // Until the pay is received the window is one day, so the figure allows for no later bill.
   if (isPayday) return { tone: 'caution', text: paydayText(plan, paid, format) };
   if (freeCents < 0 && figureCents > 0) {
-    const why = plan.unconfirmedPay.length > 0 ? ' until your pay arrives' : ': bills ahead need it all';
+    const why = plan.unconfirmedPay.length > 0 ? ' until your pay arrives' : ': later bills need it';
     return { tone: 'caution', text: `None of this is spare${why}` };
   }
   if (!showsPerDay) return { tone: 'calm', text: null };

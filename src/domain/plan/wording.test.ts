@@ -47,9 +47,10 @@ test('what would clear a warning says so when more falls due between its two day
 });
 
 test('each amount is paired with the day on which it is needed', async () => {
-  const { home, plan, line } = await said(payday(SHORT_PAY));
+  const { home, plan, line, caption } = await said(payday(SHORT_PAY));
+  expect(caption()).toEqual({ tone: 'short', text: 'You are short of your bills and buffer before payday' });
   expect(plan.figureCents).toBe(-25370);
-  expect(line).toBe('You need $684.05 more by Mar 11. That is after Insurance on Mar 10.');
+  expect(line).toBe('You need $684.05 more by Mar 11. The dip follows Insurance on Mar 10.');
   const needs = needsOf(walkDays(home.household, home.today, home.today + 60), 10000);
   expect(needs.map(({ date, cents, outflow }) => `${toIso(date)} ${cents} ${outflow.name}`)).toEqual([
     '2027-02-01 4335 Rent',
@@ -64,14 +65,14 @@ test('a shortfall after payday says where it starts, and the figure is not calm'
   const { plan, line, caption } = await said(payday({ do: 'receive', name: 'Pay' }));
   expect(plan.figureCents).toBe(27630);
   expect(line).toBe('You need $154.05 more by Mar 11. It starts with $5.70 on Mar 10, for Insurance.');
-  expect(caption()).toEqual({ tone: 'caution', text: 'None of this is spare: bills ahead need it all' });
+  expect(caption()).toEqual({ tone: 'caution', text: 'None of this is spare: later bills need it' });
 });
 
 test('on payday the figure is for today only, and its lines say that the pay is left out', async () => {
   const { plan, line, caption } = await said(payday());
   expect(plan.figureCents).toBe(53665);
   expect(line).toBe(
-    'You need $1,073.70 more by Feb 11. That is until your pay arrives: the $1,350 due is not counted yet.',
+    'You need $1,073.70 more by Feb 11. It starts with $863.35 on Feb 1, for Rent. That leaves out $1,350 until your pay arrives.',
   );
   const afterWindow = plan.today + 14;
   expect(caption({ afterWindow, figureCents: 27630 })).toEqual({

@@ -44,7 +44,7 @@ export function remedyText(needs: readonly Need[], format: Format): string | und
 /** Says that a line leaves out the pay that is due, if there is any. */
 function duePayText({ unconfirmedPay }: Plan, format: Format): string {
   const due = sumCents(unconfirmedPay, ({ dueCents }) => dueCents);
-  return due > 0 ? ` That is until your pay arrives: the ${format.short(due)} due is not counted yet.` : '';
+  return due > 0 ? ` That leaves out ${format.short(due)} until your pay arrives.` : '';
 }
 
 /** What lies behind a shortfall. Where the warning has named its start, this names its worst part. */
@@ -56,14 +56,14 @@ function causeText({ days, floorCents, warning }: Plan, format: Format): string 
   }
   const cause = largestOutflow(dipTo(lowestDay(days), days, floorCents));
   if (!cause || cause === warning?.outflow) return '';
-  return ` That is after ${cause.name} ${onDay(cause.date, format)}.`;
+  return ` The dip follows ${cause.name} ${onDay(cause.date, format)}.`;
 }
 
 export function lookAheadPhrase(lookAhead: LookAhead, plan: Plan, format: Format): Phrase {
   const { freeCents, outflow, planned } = lookAhead;
   if (freeCents < 0) {
     const by = byDay(lowestDay(plan.days).date, format);
-    const why = duePayText(plan, format) || causeText(plan, format);
+    const why = causeText(plan, format) + duePayText(plan, format);
     return phrase`You need ${format.short(-freeCents)} more ${[by]}.${[why]}`;
   }
 

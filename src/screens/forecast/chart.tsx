@@ -51,7 +51,7 @@ export function Chart({ days, bufferCents, endsOnPayday }: Props) {
       </Line>
       {read.sureCents !== read.balanceCents && (
         <Text variant="small" color={read.sureCents < bufferCents ? 'warning' : 'muted'}>
-          {`That counts pay that is not in yet. Without it: ${format.money(read.sureCents)}.`}
+          {`Without the pay that is due: ${format.money(read.sureCents)}`}
         </Text>
       )}
       <View
