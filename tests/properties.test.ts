@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
 import { sqliteStorage } from '@/device/storage/sqlite-storage';
+import { walkDays } from '@/domain/plan/flows';
 import { makePlan } from '@/domain/plan/plan';
-import { openOfKind, refOf } from '@/domain/series/occurrences';
+import { byDate, openOccurrences, openOfKind, refOf } from '@/domain/series/occurrences';
 import { gotPaid, spend } from '@/store/commands/balance';
 import { settle } from '@/store/commands/occurrence';
 import { revert } from '@/store/commands/revert';
@@ -125,3 +126,35 @@ test('spending the per-day amount every day takes no look-ahead day below the bu
   );
   expect(tried).toBeGreaterThan(50);
 });
+
+test('what is remembered from other days, ranges and regions changes no result', () =>
+  fc.assert(
+    fc.asyncProperty(households(), pasts, fc.nat(40), async (start, past, days) => {
+      const { household, today } = await after(start, past);
+      const inRegion = (holidays) => ({ ...household, settings: { ...household.settings, holidays } });
+      const results = (it, day, length) => [
+        walkDays(it, day, day + length),
+        openOfKind(it, 'bill', { from: day, limit: 5 }),
+      ];
+      for (const [it, day, length] of [
+        [inRegion(null), today, 100],
+        [inRegion(null), today, days],
+        [inRegion('US'), today, 60],
+        [inRegion('US'), today + days, 20],
+      ]) {
+        expect(results(it, day, length)).toEqual(results(JSON.parse(JSON.stringify(it)), day, length));
+      }
+    }),
+  ));
+
+test('the next few bills are the start of all that are open', () =>
+  fc.assert(
+    fc.asyncProperty(households(), pasts, fc.integer({ min: 1, max: 6 }), async (start, past, limit) => {
+      const { household, today } = await after(start, past);
+      const range = { from: today, through: today + 400 };
+      const all = household.series
+        .filter(({ kind }) => kind === 'bill')
+        .flatMap((bill) => openOccurrences(bill, household.settings.holidays, range));
+      expect(openOfKind(household, 'bill', { ...range, limit })).toEqual(all.sort(byDate).slice(0, limit));
+    }),
+  ));

@@ -1,4 +1,5 @@
 import type { Day } from '../calendar/day';
+import type { HolidayRegion } from '../calendar/working-days';
 import type { Cents } from '../money/money-format';
 import type { Household, WhatIf } from '../records';
 import { type Occurrence, openOccurrences } from '../series/occurrences';
@@ -19,44 +20,76 @@ export interface Flow {
 
 export interface PlanDay {
   date: Day;
-  flows: Flow[];
+  flows: readonly Flow[];
   /** The end-of-day balance that the forecast draws. */
   balanceCents: Cents;
   /** The same, if unconfirmed pay does not come. */
   sureCents: Cents;
 }
 
-export function whatIfDates({ date, repeat }: WhatIf, through: Day): Day[] {
+function whatIfDates({ date, repeat }: WhatIf, through: Day): Day[] {
   return ruleDates({ first: date, repeat, shift: 'none' }, null, { through });
+}
+
+function flowOf(
+  today: Day,
+  kind: Flow['kind'],
+  name: string,
+  due: Day,
+  cents: Cents,
+  occurrence?: Occurrence,
+): Flow {
+  return {
+    kind,
+    name,
+    date: due < today ? today : due,
+    cents,
+    unconfirmed: cents > 0 && due <= today,
+    occurrence,
+  };
+}
+
+/** A what-if or a new balance leaves the list of series as it is, so a keystroke does not expand it again. */
+const expanded = new WeakMap<
+  Household['series'],
+  { holidays: HolidayRegion | null; today: Day; byDay: Flow[][] }
+>();
+
+/** The bills and incomes of each day from today on, through at least the last day. */
+function seriesFlows({ series: list, settings: { holidays } }: Household, today: Day, through: Day) {
+  const known = expanded.get(list);
+  if (known?.holidays === holidays && known.today === today && known.byDay.length > through - today)
+    return known.byDay;
+
+  const byDay: Flow[][] = [];
+  for (let date = today; date <= through; date++) byDay.push([]);
+  for (const series of list) {
+    const sign = series.kind === 'bill' ? -1 : 1;
+    for (const open of openOccurrences(series, holidays, { through })) {
+      const flow = flowOf(today, series.kind, series.name, open.date, sign * open.dueCents, open);
+      byDay[flow.date - today]?.push(flow);
+    }
+  }
+  expanded.set(list, { holidays, today, byDay });
+  return byDay;
 }
 
 /** The one day-by-day walk, from today through a last day, that everything shown is read from. */
 export function walkDays(household: Household, today: Day, through: Day): PlanDay[] {
+  const byDay = seriesFlows(household, today, through);
   const days: PlanDay[] = [];
   for (let date = today; date <= through; date++)
-    days.push({ date, flows: [], balanceCents: 0, sureCents: 0 });
+    days.push({ date, flows: byDay[date - today] ?? [], balanceCents: 0, sureCents: 0 });
 
-  const add = (kind: Flow['kind'], name: string, due: Day, cents: Cents, occurrence?: Occurrence) => {
-    const date = due < today ? today : due;
-    days[date - today]?.flows.push({
-      kind,
-      name,
-      date,
-      cents,
-      unconfirmed: cents > 0 && due <= today,
-      occurrence,
-    });
-  };
-  for (const series of household.series) {
-    const sign = series.kind === 'bill' ? -1 : 1;
-    for (const open of openOccurrences(series, household.settings.holidays, { through })) {
-      add(series.kind, series.name, open.date, sign * open.dueCents, open);
-    }
+  function add(flow: Flow) {
+    const day = days[flow.date - today];
+    if (day) day.flows = [...day.flows, flow];
   }
   for (const whatIf of household.whatIfs) {
+    const { kind, label, amountCents } = whatIf;
     for (const date of whatIfDates(whatIf, through)) {
-      if (whatIf.kind === 'purchase') add('purchase', whatIf.label, date, -whatIf.amountCents);
-      else if (date >= today) add('planned', whatIf.label, date, whatIf.amountCents);
+      if (kind === 'purchase') add(flowOf(today, 'purchase', label, date, -amountCents));
+      else if (date >= today) add(flowOf(today, 'planned', label, date, amountCents));
     }
   }
 

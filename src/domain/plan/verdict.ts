@@ -12,7 +12,7 @@ export interface Verdict {
 }
 
 /** A purchase is followed this far, as a quarterly or yearly bill can lie just past the look-ahead. */
-const FAR_DAYS = 92;
+export const FAR_DAYS = 92;
 
 /** Of equal bills, the first. */
 function largestBill(days: readonly PlanDay[]): Flow | undefined {

@@ -1,14 +1,18 @@
+import { useEffect } from 'react';
+
 import { BeforeAfter } from '@/components/before-after';
 import { useFormat } from '@/components/format';
 import { Notice } from '@/components/notice';
 import { Column } from '@/components/stack';
-import { lowestDay } from '@/domain/plan/flows';
-import { verdictOn } from '@/domain/plan/verdict';
+import { lowestDay, walkDays } from '@/domain/plan/flows';
+import { FAR_DAYS, verdictOn } from '@/domain/plan/verdict';
 import { monthlyTotal, perMonth } from '@/domain/series/monthly';
 import { type NewWhatIf, stage } from '@/store/commands/what-if';
 import { preview } from '@/store/draft';
 import { planOf, useHousehold, usePlan } from '@/store/hooks';
 import { useSession } from '@/store/session';
+
+const AFTER_OPENING_MS = 200;
 
 /** What staging a what-if would do. Null shows the figures as they are. */
 export function WhatIfPreview({ whatIf }: { whatIf: NewWhatIf | null }) {
@@ -16,6 +20,12 @@ export function WhatIfPreview({ whatIf }: { whatIf: NewWhatIf | null }) {
   const before = usePlan();
   const format = useFormat();
   const { store, today } = useSession();
+
+  // The days that a verdict reads are worked out before the first digit.
+  useEffect(() => {
+    const timer = setTimeout(() => walkDays(household, today, today + FAR_DAYS), AFTER_OPENING_MS);
+    return () => clearTimeout(timer);
+  }, [household, today]);
 
   const staged = whatIf && preview(household, store.clock(), stage(whatIf));
   const after = staged && planOf(staged, today);
