@@ -6,7 +6,7 @@ import { test as base, expect } from '@playwright/test';
 import { App } from './app';
 
 /** Noon in New York on a Wednesday. */
-export const NOW = new Date('2027-01-06T12:00:00-05:00');
+const NOW = new Date('2027-01-06T12:00:00-05:00');
 
 /** Every test fails on a console error, an uncaught exception, or a request to another origin. */
 export const test = base.extend<{ app: App }, { origin: string }>({

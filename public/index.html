@@ -113,6 +113,18 @@
         inset: 0;
         z-index: 1;
       }
+      .filling {
+        position: absolute;
+        inset: 0;
+        box-sizing: border-box;
+        width: 100%;
+        height: 100%;
+        padding: 0 12px;
+        border: 0;
+        border-radius: 12px;
+        outline: 0;
+        font-size: 17px;
+      }
       :where(.words) {
         min-width: 0;
         white-space: pre-wrap;

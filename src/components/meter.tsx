@@ -1,13 +1,32 @@
 import { StyleSheet } from 'react-native';
 
+import type { BoxProps } from './host/host-props';
 import { Column } from './stack';
 import { type ColorName, radius } from './theme';
 
-/** A share drawn as a bar. It is decoration: the words beside it give the figures. */
-export function Meter({ share, color = 'accent' }: { share: number; color?: ColorName }) {
+interface Props {
+  share: number;
+  color?: ColorName;
+  /** Makes it the progress of some work. Otherwise it is decoration, and words beside it give the figures. */
+  label?: string;
+}
+
+/** A share drawn as a bar. */
+export function Meter({ share, color = 'accent', label }: Props) {
+  const percent = Math.min(1, share) * 100;
+  const spoken: BoxProps = label
+    ? {
+        accessible: true,
+        role: 'progressbar',
+        'aria-label': label,
+        'aria-valuemin': 0,
+        'aria-valuemax': 100,
+        'aria-valuenow': Math.round(percent),
+      }
+    : { 'aria-hidden': true };
   return (
-    <Column aria-hidden ground="well" style={styles.bar}>
-      <Column ground={color} style={[styles.bar, { width: `${Math.min(1, share) * 100}%` }]} />
+    <Column ground="well" style={styles.bar} {...spoken}>
+      <Column ground={color} style={[styles.bar, { width: `${percent}%` }]} />
     </Column>
   );
 }

@@ -1,5 +1,6 @@
 import type { Day } from './calendar/day';
 import type { HolidayRegion } from './calendar/working-days';
+import { plainText } from './plain-text';
 import type { Household, Series } from './records';
 import { nextOpen, type Occurrence, openOccurrences } from './series/occurrences';
 
@@ -11,10 +12,8 @@ const FILLER = new Set(
 const MOST_OFFERS = 3;
 
 function wordsOf(name: string): string[] {
-  const words = name
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f.'’]/g, '')
+  const words = plainText(name)
+    .replaceAll('.', '')
     .split(/[\s,&+/()-]+/)
     .filter(Boolean);
   const telling = words.filter((word) => !FILLER.has(word));

@@ -2,9 +2,9 @@ import { type Day, localDay } from './calendar/day';
 import type { Account, Entry, Settings } from './records';
 
 /** Home mentions a backup that is older. */
-export const BACKUP_DUE_DAYS = 30;
+const BACKUP_DUE_DAYS = 30;
 /** Until then a new user has too little to lose to be asked. */
-export const FIRST_BACKUP_DUE_DAYS = 7;
+const FIRST_BACKUP_DUE_DAYS = 7;
 /** Clocks are corrected by seconds or minutes all the time. */
 const CLOCK_SLACK_MS = 3_600_000;
 

@@ -8,7 +8,7 @@ import { fromIso, toIso } from '@/domain/calendar/day';
 const FOLDER = join(__dirname, '../fixtures/bills');
 
 /** A page from typed text, in which "# " marks large print. */
-export function typeset(text) {
+function typeset(text) {
   const page = pageFromText(text);
   const enlarge = (line) => ({ ...line, text: line.text.slice(2), y: line.y - 9, height: 32 });
   return { ...page, lines: page.lines.map((line) => (line.text.startsWith('# ') ? enlarge(line) : line)) };

@@ -8,7 +8,7 @@ import { type Household, MAX_LEAD_DAYS, type Series } from '../records';
 import { nextOpen, type Occurrence, openOfKind, refOf } from '../series/occurrences';
 
 /** iOS keeps 64 pending notifications, and drops the rest without a word. */
-export const MOST_REMINDERS = 60;
+const MOST_REMINDERS = 60;
 const HORIZON_DAYS = 400;
 
 /** Most candidates are cut, so only those that are kept get their words. */

@@ -9,7 +9,7 @@ import { shiftedDay, slotFrom } from './rule';
 const LONGEST_REWIND = 60;
 
 /** Moves `nextPlace` past whatever the rule no longer speaks for, and drops marks that say nothing. */
-export function compact(series: Series): Series {
+function compact(series: Series): Series {
   const { rule, firstPlace } = series;
   const overridden = new Set(series.marks.filter(overridesRule).map(({ place }) => place));
   let { nextPlace } = series;

@@ -40,7 +40,7 @@ export interface TimelineEntry {
   snapshot: Snapshot;
 }
 
-export const TIMELINE_DAYS = 45;
+const TIMELINE_DAYS = 45;
 
 const notice = (headline: string, detail: string, badge: string, badgeLabel: string): Snapshot => ({
   headline,

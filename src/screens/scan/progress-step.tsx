@@ -1,10 +1,12 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { Meter } from '@/components/meter';
 import { Screen } from '@/components/screen';
+import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
-import { radius, useColors } from '@/components/theme';
+import { useColors } from '@/components/theme';
 
 import { BillDrawing } from './bill-drawing';
 
@@ -16,8 +18,7 @@ interface Props {
 }
 
 export function ProgressStep({ text, done, onCancel }: Props) {
-  const { accent, well } = useColors();
-  const percent = Math.round((done ?? 0) * 100);
+  const { accent } = useColors();
   return (
     <Screen title="Scan bill" onBack={onCancel}>
       <Card>
@@ -25,22 +26,13 @@ export function ProgressStep({ text, done, onCancel }: Props) {
         <Text variant="strong" center role="status" aria-live="polite">
           {text}
         </Text>
-        <View style={styles.gauge}>
+        <Column style={styles.gauge}>
           {done === undefined ? (
             <ActivityIndicator aria-label={text} color={accent} />
           ) : (
-            <View
-              role="progressbar"
-              aria-label={text}
-              aria-valuemin={0}
-              aria-valuemax={100}
-              aria-valuenow={percent}
-              style={[styles.bar, { backgroundColor: well }]}
-            >
-              <View style={[styles.bar, { backgroundColor: accent, width: `${percent}%` }]} />
-            </View>
+            <Meter label={text} share={done} />
           )}
-        </View>
+        </Column>
         {/* Not in the footer, where the second half of a double tap on "Read bill" would land on it. */}
         <Button kind="secondary" label="Cancel" onPress={onCancel} />
       </Card>
@@ -50,5 +42,4 @@ export function ProgressStep({ text, done, onCancel }: Props) {
 
 const styles = StyleSheet.create({
   gauge: { height: 24, justifyContent: 'center' },
-  bar: { height: 8, borderRadius: radius.round },
 });

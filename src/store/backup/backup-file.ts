@@ -19,7 +19,7 @@ import { type Archive, checkedArchive } from '../archive';
 import { Refusal } from '../draft';
 import { mapInSlices } from '../slices';
 
-export const MAX_BACKUP_MB = 100;
+const MAX_BACKUP_MB = 100;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1_000_000;
 
 const APP = 'safe-spending-backup';
