@@ -9,8 +9,9 @@ export function doubleText() {
   function visit(fiber, inherited: number) {
     for (; fiber; fiber = fiber.sibling) {
       const { maxFontSizeMultiplier, 'data-most-scale': mostScale } = fiber.memoizedProps ?? {};
-      const scale = Math.min(2, mostScale ?? maxFontSizeMultiplier ?? inherited);
       const element = fiber.stateNode;
+      const standsAlone = element instanceof HTMLSpanElement && !element.parentElement.matches('span');
+      const scale = Math.min(2, mostScale ?? maxFontSizeMultiplier ?? (standsAlone ? 2 : inherited));
       if (element instanceof HTMLElement && element.matches('[dir], span, input, textarea')) {
         const { fontSize, lineHeight } = getComputedStyle(element);
         const before = { fontSize: element.style.fontSize, lineHeight: element.style.lineHeight };

@@ -99,6 +99,7 @@ export const TOUR: Record<string, Leg> = {
     await stop('what-if', 'Repeats');
     await app.tap('Stage');
     await stop('Home, short', /short of your/);
+    await peek(app, stop, 'What is needed by when', 'what is needed', 'Each amount is the total');
     await app.tap(/^Activity/);
     await stop('Activity', 'Balance now');
   },
@@ -191,6 +192,7 @@ export const TOUR: Record<string, Leg> = {
 
   async 'scan and import'(app, stop, { biller, balance, pay, bill }) {
     await app.onboard({ balance, pay });
+    await app.addBill('Rent', bill, '2027-01-17');
     await app.tap('Scan bill');
     await stop('scan', 'Choose from library');
     await chooseFile(app, 'Choose from library', 'bill.png', await readFile('public/icon-512.png'));
@@ -202,6 +204,7 @@ export const TOUR: Record<string, Leg> = {
     await stop('scan, paste', /^Read/);
     await app.tap(/^Read/);
     await stop('scan, review', 'Check this');
+    await peek(app, stop, 'This is one of my bills', 'scan, which bill', 'Which bill is it?');
 
     await app.page.goto('/import');
     await stop('import', 'Choose a file');
@@ -211,5 +214,49 @@ export const TOUR: Record<string, Leg> = {
     await stop('import, review', 'Check what was found');
     await app.tap(/^Check and correct/);
     await stop('import, one bill', /^Done$/);
+  },
+
+  async 'questions, waits and failures'(app, stop, { biller, balance, pay, bill }) {
+    await app.onboard({ balance, pay });
+    await app.tap('Add bill');
+    await app.field('Biller').fill(biller);
+    await app.field('Amount').fill(bill);
+    await app.field('Due date').fill('2027-01-02');
+    await app.tap('Save');
+    await stop('already paid', 'Already paid?');
+    await app.tap('No, still owed');
+    await app.tab('Bills');
+    await app.tap(new RegExp(`^Jan 2 ${biller}`, 'i'));
+    await app.field('Due date').fill('2027-01-12');
+    await app.tap('Save');
+    await stop('replace the overdue one', 'Replace the overdue one?');
+    await app.tap('Yes, replace it');
+    await app.field('Search bills').fill('zebra');
+    await stop('Bills, nothing found', 'Nothing here matches');
+
+    await app.tab('Home');
+    await app.page.evaluate(() => {
+      IDBObjectStore.prototype.put = () => {
+        throw new DOMException('', 'QuotaExceededError');
+      };
+    });
+    await app.tap(/^Mark paid: .*Jan 12$/);
+    await stop('a failed tap', /^Not saved/);
+    await app.tap('Dismiss');
+    await app.tap('I spent');
+    await app.field('Amount').fill('5');
+    await app.tap('Save');
+    await stop('a failed form', /^Not saved/);
+
+    // The readers never arrive, which holds each screen at its wait.
+    await app.page.route(/read-(bill|file)-/, () => {});
+    await app.page.goto('/scan');
+    await app.tap(/^Paste/);
+    await app.page.getByRole('textbox').fill(biller);
+    await app.tap(/^Read/);
+    await stop('scan, reading', 'Reading the bill…');
+    await app.page.goto('/import');
+    await chooseFile(app, 'Choose a file', 'export.csv', Buffer.from('Date,Amount'));
+    await stop('import, reading', 'Reading export.csv');
   },
 };

@@ -5,6 +5,7 @@ import { PixelRatio, StyleSheet } from 'react-native';
 import type { Spoken } from './host/host-props';
 import { Icon } from './icon';
 import { Column, Line } from './stack';
+import { styleTable } from './style-table';
 import { Text } from './text';
 import { type ColorName, space } from './theme';
 import { Touchable } from './touchable';
@@ -40,7 +41,9 @@ export function Row(props: Props) {
   const content = (
     <>
       <Column style={styles.middle}>
-        <Column style={[styles.start, leading ? styles.withLeading : null]}>
+        <Column
+          style={[styles.start, (leading ? leastWithLeading : least)[lengthOf(`${title} ${detail ?? ''}`)]]}
+        >
           {leading}
           <Column style={styles.words}>
             <Text variant="strong" color={titleColor}>
@@ -75,7 +78,12 @@ export function Row(props: Props) {
   );
 }
 
-const LEAST_FOR_WORDS = 96 * PixelRatio.getFontScale();
+/** The room that the longest word needs. With less, the value moves down rather than split it. */
+const WORD_WIDTHS = { short: 72, medium: 96, long: 128 };
+const lengthOf = (text: string) => (/\S{11}/.test(text) ? 'long' : /\S{8}/.test(text) ? 'medium' : 'short');
+const leastAfter = (leading: number) =>
+  styleTable(WORD_WIDTHS, (width) => ({ flexBasis: leading + width * PixelRatio.getFontScale() }));
+const [least, leastWithLeading] = [leastAfter(0), leastAfter(44)];
 
 const styles = StyleSheet.create({
   main: {
@@ -99,11 +107,9 @@ const styles = StyleSheet.create({
   start: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: LEAST_FOR_WORDS,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,
   },
-  withLeading: { flexBasis: LEAST_FOR_WORDS + 44 },
   words: { flex: 1 },
 });

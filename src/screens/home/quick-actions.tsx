@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Icon } from '@/components/icon';
 import { useSheets } from '@/components/sheet/sheet-host';
@@ -18,14 +18,22 @@ import { MoneyMovedSheet } from '../money-moved/money-moved-sheet';
 import { NEW, openEditor } from '../shared/navigation';
 import { WhatIfSheet } from '../what-if/what-if-sheet';
 
+/** Below this width the five labels would touch. */
+const ROOMY = 350;
+
 export function QuickActions() {
   const sheets = useSheets();
+  const isNarrow = useWindowDimensions().width < ROOMY;
   const actions = [
     { label: 'I spent', glyph: ShoppingBag, onPress: () => sheets.show(<MoneyMovedSheet way="out" />) },
     { label: 'Add bill', glyph: Plus, onPress: () => openEditor({ kind: 'bill', id: NEW }) },
     { label: 'Scan bill', glyph: ScanLine, onPress: () => router.push('/scan') },
     { label: 'What-if', glyph: FlaskConical, onPress: () => sheets.show(<WhatIfSheet />) },
-    { label: 'Update balance', glyph: Wallet, onPress: () => sheets.show(<CheckInSheet />) },
+    {
+      label: isNarrow ? 'Update\nbalance' : 'Update balance',
+      glyph: Wallet,
+      onPress: () => sheets.show(<CheckInSheet />),
+    },
   ];
   return (
     <Column style={styles.actions}>

@@ -10,7 +10,7 @@ interface Props {
   title: string;
   form: Pick<Form<object>, 'dirty' | 'failure' | 'submit'>;
   submitLabel?: string;
-  /** Stays in view above the button. */
+  /** Stays in view above the button, unless a failure needs the room. */
   summary?: ReactNode;
   children: ReactNode;
 }
@@ -18,8 +18,7 @@ interface Props {
 export function FormSheet({ title, form, submitLabel = 'Save', summary, children }: Props) {
   const footer = (
     <>
-      {summary}
-      <SaveFailure failure={form.failure} />
+      {form.failure ? <SaveFailure failure={form.failure} /> : summary}
       <Button label={submitLabel} onPress={form.submit} />
     </>
   );

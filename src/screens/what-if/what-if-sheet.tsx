@@ -64,11 +64,12 @@ export function WhatIfSheet() {
     <Sheet title="What if…" dirty={form.dirty} footer={footer}>
       <Segmented label="Kind" options={KINDS} {...form.field('kind')} />
       <AmountField autoFocus label="Amount" {...form.field('amount')} onSubmitEditing={form.submit} />
+      {/* Right under the amount, where the keyboard leaves it in view. */}
+      <WhatIfPreview whatIf={form.parsed} />
       <Line wrap>
         <TextField grow label="Label" placeholder={UNNAMED[form.values.kind]} {...form.field('label')} />
         <DateField grow label="Date" {...form.field('date')} />
       </Line>
-      <WhatIfPreview whatIf={form.parsed} />
       <MoreOptions>
         <ChoiceField label="Repeats" options={REPEATS} {...form.field('repeat')} />
       </MoreOptions>
