@@ -30,6 +30,8 @@ export function useLeaveGuard(dirty: boolean): () => void {
 
   return () => {
     saved.current = true;
-    goBack();
+    // The router would queue it, and draw this screen once more with the saved change.
+    if (navigation.canGoBack()) navigation.goBack();
+    else goBack();
   };
 }

@@ -6,16 +6,16 @@ import type { Lookup } from '../planner-store';
 import { encodeRecord, type RecordOf } from '../rows';
 
 /** The counter only ever goes up, so it is no part of what a command did. */
-function comparable({ table, id }: RecordChange, record: RecordOf[Table] | undefined) {
-  return record && encodeRecord(table, id, table === 'account' ? { ...record, counter: 0 } : record).json;
+function differ({ table, id }: RecordChange, a: RecordOf[Table] | undefined, b: typeof a) {
+  const text = (record: RecordOf[Table]) =>
+    encodeRecord(table, id, table === 'account' ? { ...record, counter: 0 } : record).json;
+  return a && b ? text(a) !== text(b) : a !== b;
 }
 
 /** Puts back exactly what a command changed. It refuses when one of those records has changed since. */
 export const revert = (done: Draft): Lookup => ({
   async prepare(history) {
-    const changes = [...done.records.values()].filter(
-      (it) => comparable(it, it.before) !== comparable(it, it.after),
-    );
+    const changes = [...done.records.values()].filter((it) => differ(it, it.before, it.after));
     const finished: Series[] = [];
     for (const { table, id } of changes)
       if (table === 'finished') finished.push(...(await history.finished(id)));
@@ -26,9 +26,7 @@ export const revert = (done: Draft): Lookup => ({
         table === 'settings' || table === 'account'
           ? { settings, account }[table]
           : { series, whatIfs, finished }[table].find((record) => record.id === id);
-      if (
-        changes.some((change) => comparable(change, current(change)) !== comparable(change, change.after))
-      ) {
+      if (changes.some((change) => differ(change, current(change), change.after))) {
         throw new Refusal('That has changed since, so it cannot be undone.');
       }
 
