@@ -63,22 +63,26 @@ function takeApart(series: Series, { today, holidays }: EditContext) {
   };
 }
 
-export interface Everything {
-  household: Household;
-  finished: readonly Series[];
-  entries: readonly Entry[];
+type Mark = '.' | ',';
+
+const iso = (day: Day | undefined) => (day === undefined ? null : toIso(day));
+
+/** Regions with a decimal comma get semicolons, as Excel expects. */
+function linesOf(rows: Row[], decimalMark: Mark, header: boolean): string {
+  const delimiter = decimalMark === ',' ? ';' : ',';
+  return `${Papa.unparse(rows, { columns: [...COLUMNS], header, delimiter, escapeFormulae: FORMULA })}\r\n`;
 }
 
-/** All of the user's records in one table. Regions with a decimal comma get semicolons, as Excel expects. */
-export function exportCsv(
-  { household, finished, entries }: Everything,
+/** The start of the table: its headings, and every record but history. */
+export function planCsv(
+  household: Household,
+  finished: readonly Series[],
   today: Day,
-  decimalMark: '.' | ',',
+  decimalMark: Mark,
 ): string {
   const { settings, account } = household;
   const context = { today, holidays: settings.holidays };
   const amount = (cents: Cents) => plainAmount(cents, decimalMark);
-  const iso = (day: Day | undefined) => (day === undefined ? null : toIso(day));
   const yes = (flag: boolean) => (flag ? 'yes' : null);
 
   function seriesRows(series: Series, isFinished: boolean): Row[] {
@@ -131,20 +135,20 @@ export function exportCsv(
     setting('Bank holidays', { Note: settings.holidays ?? 'none' }),
     setting('Always hold back', { Note: yes(settings.holdBack) ?? 'no' }),
     setting('Reminders', { Note: settings.notificationsOn ? `at ${settings.reminderTime}` : 'off' }),
-    ...entries.map((entry) => ({
-      Record: ENTRY_NAMES[entry.kind],
-      Name: entry.name,
-      Amount: amount(entry.amountCents),
-      Date: iso(entry.day),
-      'Due date': iso(entry.occurrence?.date),
-      'Balance change': amount(entry.changeCents),
-    })),
   ];
-  const options = {
-    columns: [...COLUMNS],
-    delimiter: decimalMark === ',' ? ';' : ',',
-    escapeFormulae: FORMULA,
-  };
   // The byte-order mark tells Excel that the file is UTF-8.
-  return `\ufeff${Papa.unparse(rows, options)}\r\n`;
+  return `\ufeff${linesOf(rows, decimalMark, true)}`;
+}
+
+/** The lines that follow the plan's. */
+export function entriesCsv(entries: readonly Entry[], decimalMark: Mark): string {
+  const rows = entries.map((entry) => ({
+    Record: ENTRY_NAMES[entry.kind],
+    Name: entry.name,
+    Amount: plainAmount(entry.amountCents, decimalMark),
+    Date: iso(entry.day),
+    'Due date': iso(entry.occurrence?.date),
+    'Balance change': plainAmount(entry.changeCents, decimalMark),
+  }));
+  return rows.length > 0 ? linesOf(rows, decimalMark, false) : '';
 }

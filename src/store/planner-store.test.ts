@@ -73,6 +73,19 @@ describe.each(Object.keys(BACKENDS))('on %s', (backend) => {
     expect((await page({ beforeSeq: first[2].seq })).map((entry) => entry.amountCents)).toEqual([1]);
   });
 
+  test('a page ends at its limit or its range, whichever comes first', async () => {
+    const home = await live({}, open());
+    const seqs = [];
+    for (const cents of [1, 2, 3, 4]) seqs.unshift((await home.run(spend(cents))).seq);
+    for (const kind of [undefined, 'spent']) {
+      for (const limit of [1, 2, 3, 4, 9]) {
+        const page = await home.store.read((history) => history.entries({ kind, limit, afterSeq: seqs[3] }));
+        expect(page.map(({ seq }) => seq)).toEqual(seqs.slice(0, Math.min(3, limit)));
+      }
+    }
+    expect(await home.store.read((history) => history.entries({ kind: 'paid', limit: 1 }))).toEqual([]);
+  });
+
   test('a failed load never leads to a write', async () => {
     await live({ bills }, open());
     const storage = open();

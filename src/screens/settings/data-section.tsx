@@ -18,16 +18,12 @@ export function DataSection() {
   const confirmErase = useErase();
 
   async function exportAll() {
-    const { exportCsv } = await import('@/domain/export-csv');
-    const stored = await store.read(async (history) => ({
-      finished: await history.finished(),
-      entries: await history.entries({}),
-    }));
+    const { csvOf } = await import('@/store/export');
     await shareFile({
       name: `safe-spending-${isSample ? 'sample' : toIso(today)}.csv`,
       mimeType: 'text/csv',
       uti: 'public.comma-separated-values-text',
-      contents: exportCsv({ household, ...stored }, today, style.decimalMark),
+      contents: await store.read((history) => csvOf(history, household, today, style.decimalMark)),
     });
   }
 

@@ -1,5 +1,5 @@
 import { toIso } from '@/domain/calendar/day';
-import { exportCsv } from '@/domain/export-csv';
+import { planCsv } from '@/domain/export-csv';
 import { balanceOffer, reviewItems } from '@/domain/import/review';
 
 import { spend } from './balance';
@@ -154,7 +154,7 @@ test.each(['.', ','])(
     await from.run(
       editSeries(from.series('Vet').id, { note: '@a\n"b", c', autopay: true, reminderLeadDays: 5 }),
     );
-    const text = exportCsv({ household: from.household, finished: [], entries: [] }, from.today, mark);
+    const text = planCsv(from.household, [], from.today, mark);
 
     const to = await live({ today: '2027-02-02', incomes: [] });
     await importAsOffered(to, text);

@@ -1,10 +1,15 @@
 import Papa from 'papaparse';
 
-import { settle } from '@/store/commands/occurrence';
-import { editSeries } from '@/store/commands/series';
-
-import { exportCsv } from './export-csv';
+import { spend } from './commands/balance';
+import { settle } from './commands/occurrence';
+import { editSeries } from './commands/series';
+import { csvOf } from './export';
 import { live, MONTHLY } from '../../tests/support/household';
+
+async function rowsOf(home, decimalMark) {
+  const text = await home.store.read((history) => csvOf(history, home.household, home.today, decimalMark));
+  return Papa.parse(text.trimEnd(), { header: true }).data;
+}
 
 async function exported(decimalMark) {
   const home = await live({
@@ -16,12 +21,7 @@ async function exported(decimalMark) {
   });
   await home.run(settle(home.ref('Vet')));
   await home.run(editSeries(home.series('=1+1').id, { note: '@cmd\n"two", lines' }));
-  const stored = await home.store.read(async (it) => ({
-    finished: await it.finished(),
-    entries: await it.entries({}),
-  }));
-  const text = exportCsv({ household: home.household, ...stored }, home.today, decimalMark);
-  return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
+  return rowsOf(home, decimalMark);
 }
 
 test('the export holds every record, and no text that a spreadsheet would run', async () => {
@@ -41,4 +41,12 @@ test('a decimal-comma region gets decimal commas', async () => {
   expect(await exported(',')).toContainEqual(
     expect.objectContaining({ Name: 'Vet', 'Balance change': '-9,00' }),
   );
+});
+
+test.each([499, 500, 1100])('each of %i purchases is exported once, across slices', async (count) => {
+  const home = await live();
+  const amounts = Array.from({ length: count }, (_, index) => index + 1);
+  await home.run((draft) => amounts.forEach((amount) => spend(amount * 100)(draft)));
+  const rows = await rowsOf(home, '.');
+  expect(rows.slice(-count - 1).map((row) => Number(row.Amount))).toEqual([...amounts.reverse(), 500]);
 });
