@@ -106,6 +106,10 @@ export function walkDays(household: Household, today: Day, through: Day): PlanDa
   return days;
 }
 
+/** These days count on planned pay. */
+export const hasPlannedPay = (days: readonly PlanDay[]) =>
+  days.some((day) => day.flows.some((flow) => flow.kind === 'planned' && !flow.unconfirmed));
+
 /** Of equal outflows, the first. */
 export function largestOutflow(days: readonly PlanDay[]): Flow | null {
   let largest: Flow | null = null;

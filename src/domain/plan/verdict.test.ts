@@ -88,3 +88,29 @@ test('a dip is put down to the bill that causes it, not the last one in it', asy
     'You would be $689.05 short by Mar 11, after Insurance on Mar 10.',
   );
 });
+
+test('a shortfall before a later purchase is not called covered', async () => {
+  const bills = [{ name: 'Rent', amount: 160000, first: '2027-01-20', repeat: MONTHLY }];
+  expect(await verdict({ bills }, 10000, { date: '2027-01-31' })).toBe(
+    'This fits by then, but before it you would be $150 short for Rent on Jan 20. That includes your $50 buffer.',
+  );
+});
+
+test('pay that is due is not made out to close a larger gap', async () => {
+  const bills = [{ name: 'Rent', amount: 240000, first: '2027-01-21' }];
+  const steps = [{ do: 'goTo', date: '2027-01-16' }];
+  expect(await verdict({ bills, steps }, 1000, { date: '2027-01-16' })).toMatch(
+    '$1,960 short for Rent on Jan 21, until your pay arrives, and $960 even then.',
+  );
+});
+
+test('bills that lean on other planned pay are not simply covered', async () => {
+  const bills = [{ name: 'Rent', amount: 90000, first: '2027-01-12' }];
+  const steps = [{ do: 'stage', kind: 'paycheck', label: 'Gig', amount: 90000, date: '2027-01-08' }];
+  expect(await verdict({ bills, steps }, 1000, { kind: 'paycheck', date: '2027-01-09' })).toBe(
+    'Your bills are covered without it, through Feb 20, if your other planned pay comes.',
+  );
+  expect(await verdict({ bills, steps }, 1000, { date: '2027-01-20' })).toBe(
+    'This fits only if your planned pay comes.',
+  );
+});

@@ -1,7 +1,7 @@
 import type { Format } from '../format';
 import { sumCents } from '../money/money-format';
 import type { Household, WhatIf } from '../records';
-import { type Flow, lowestDay, type PlanDay, walkDays } from './flows';
+import { type Flow, hasPlannedPay, lowestDay, type PlanDay, walkDays } from './flows';
 import { LOOK_AHEAD_AFTER_PAYDAY, type Plan } from './plan';
 import { dipTo } from './shortfall';
 import { byDay, onDay } from './wording';
@@ -32,14 +32,18 @@ function lackText(days: PlanDay[], plan: Plan, format: Format): string {
     bill && bill.date < low.date
       ? `${byDay(low.date, format)}, after ${bill.name} ${onDay(bill.date, format)}`
       : `${bill ? `for ${bill.name} ` : ''}${onDay(low.date, format)}`;
-  const until = plan.unconfirmedPay.length > 0 ? ', until your pay arrives' : '';
+  function until(floorCents: number) {
+    if (plan.unconfirmedPay.length === 0) return '';
+    const left = floorCents - low.balanceCents;
+    return `, until your pay arrives${left > 0 ? `, and ${format.short(left)} even then` : ''}`;
+  }
   if (low.sureCents >= 0)
-    return `use ${format.short(bufferCents - low.sureCents)} of your buffer ${when}${until}.`;
+    return `use ${format.short(bufferCents - low.sureCents)} of your buffer ${when}${until(bufferCents)}.`;
 
   // Within the look-ahead it is taken from the floor, so that it is the amount that Home will ask for.
   const floorCents = low.date <= plan.lastDay ? plan.floorCents : bufferCents;
   const buffer = bufferCents > 0 ? ` That includes your ${format.short(bufferCents)} buffer.` : '';
-  return `be ${format.short(floorCents - low.sureCents)} short ${when}${until}.${buffer}`;
+  return `be ${format.short(floorCents - low.sureCents)} short ${when}${until(floorCents)}.${buffer}`;
 }
 
 /** In one line, whether a what-if fits. `staged` is the household with it. */
@@ -56,8 +60,9 @@ export function verdictOn(
   if (kind === 'paycheck') {
     if (dips(after.days))
       return { fits: false, text: `You would still ${lackText(after.days, after, format)}` };
-    const covered = `Your bills are covered without it, through ${format.day(lastDay)}.`;
-    return { fits: true, text: dips(before.days) ? 'This would close the gap.' : covered };
+    const covered = `Your bills are covered without it, through ${format.day(lastDay)}`;
+    const provided = hasPlannedPay(before.days) ? ', if your other planned pay comes' : '';
+    return { fits: true, text: `${dips(before.days) ? 'This would close the gap' : covered}${provided}.` };
   }
 
   // A purchase beyond the look-ahead changes none of the plan's figures, which does not make it fit.
@@ -87,12 +92,18 @@ export function verdictOn(
   if (dips(days))
     return { fits: false, text: `This fits for now, but you would ${lackText(days, after, format)}` };
 
+  if (dips(walk))
+    return {
+      fits: false,
+      text: `This fits by then, but before it you would ${lackText(walk, after, format)}`,
+    };
+
   let plannedCents = 0;
   for (const day of walk) {
     plannedCents += sumCents(day.flows, (flow) =>
       flow.kind === 'planned' && !flow.unconfirmed ? flow.cents : 0,
     );
-    if (day.date >= date && day.sureCents - plannedCents < bufferCents)
+    if (day.sureCents - plannedCents < bufferCents)
       return { fits: false, text: 'This fits only if your planned pay comes.' };
   }
   const bill = largestBill(days);

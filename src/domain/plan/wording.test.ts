@@ -2,7 +2,7 @@ import { captionOf } from './caption';
 import { walkDays } from './flows';
 import { daysToPayday } from './plan';
 import { needsOf } from './shortfall';
-import { lookAheadPhrase, overdraftText, remedyText } from './wording';
+import { lookAheadPhrase, overdraftText, remedyText, warningPhrase } from './wording';
 import { live } from '../../../tests/support/household';
 import { JANUARY, later, payday } from '../../../tests/support/tight-household';
 import { toIso } from '../calendar/day';
@@ -80,7 +80,7 @@ test('on payday the figure is for today only, and its lines say that the pay is 
     text: 'For today only. Once your pay is in, it is $276.30 through Feb 11.',
   });
   expect(caption({ afterWindow, figureCents: null }).text).toBe(
-    'For today only. Once your pay is in, it allows for the bills through Feb 11.',
+    'For today only. Once your pay is in, it takes off the bills through Feb 11.',
   );
   expect(caption().text).toBe('For today only, until your pay is in.');
 });
@@ -104,4 +104,24 @@ test('the overdraft line counts the bills still to come', async () => {
   const [plan, format] = await dipping();
   expect(overdraftText(plan, 10000, format)).toBe('$49 left before your limit on Jan 12');
   expect(overdraftText(plan, 5000, format)).toBe('$1 over your limit on Jan 12');
+});
+
+test('the per-day line says when it counts on planned pay', async () => {
+  const { caption } = await said({
+    bills: [{ name: 'Rent', amount: 90000, first: '2027-01-12' }],
+    steps: [{ do: 'stage', kind: 'paycheck', label: 'Gig', amount: 90000, date: '2027-01-08' }],
+  });
+  expect(caption().text).toMatch(/a day keeps every bill covered through Feb 20, if your planned pay comes$/);
+});
+
+test.each([
+  [140000, /until your pay arrives$/, /until your pay arrives\.$/],
+  [160000, /even with your pay$/, /Even with the pay it is −\$100\.$/],
+])('on payday, a bill of %i is short until the pay comes, or even then', async (amount, figure, warning) => {
+  const { caption, plan, format } = await said({
+    bills: [{ name: 'Rent', amount, first: '2027-01-16' }],
+    steps: [{ do: 'goTo', date: '2027-01-16' }],
+  });
+  expect(caption().text).toMatch(figure);
+  expect(plainText(warningPhrase(plan.warning, true, format))).toMatch(warning);
 });

@@ -22,8 +22,12 @@ export function warningPhrase(
   const first = outflow
     ? phrase`After ${`${outflow.name} (${format.short(-outflow.cents)})`} on ${[format.day(day.date)]}, balance projected to dip to ${low}${until}.`
     : phrase`Your balance of ${low} is below ${[day.sureCents < 0 ? 'zero' : 'your buffer']}${until}.`;
-  if (!lowerDay) return first;
-  return phrase`${first} It falls to ${format.short(lowerDay.sureCents)} on ${[format.day(lowerDay.date)]}.`;
+  const { balanceCents } = lowerDay ?? day;
+  const evenThen = [
+    awaitingPay && balanceCents < 0 ? ` Even with the pay it is ${format.short(balanceCents)}.` : '',
+  ];
+  if (!lowerDay) return phrase`${first}${evenThen}`;
+  return phrase`${first} It falls to ${format.short(lowerDay.sureCents)} on ${[format.day(lowerDay.date)]}.${evenThen}`;
 }
 
 export const onDay = (day: Day, format: Format) => (day === format.today ? 'today' : `on ${format.day(day)}`);
