@@ -49,7 +49,7 @@ test('check 6: a planned paycheck lifts the forecast from its day', async ({ app
   await app.tab('Forecast');
   const balances = page.getByTestId('day-balance');
   await expect(balances).toHaveText([...Array(4).fill('$500.00'), ...Array(6).fill('$700.00'), '$1,700.00']);
-  await page.getByRole('switch', { name: 'Include what-ifs' }).click();
+  await app.press(page.getByRole('switch', { name: 'Include what-ifs' }));
   await expect(balances).toHaveText([...Array(10).fill('$500.00'), '$1,500.00']);
 });
 

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 /** The app as a user drives it: by what is on the screen. */
 export class App {
@@ -24,22 +24,22 @@ export class App {
     return this.page.getByLabel(label, { exact: true }).and(this.page.locator('input, textarea')).last();
   }
 
-  tap(name: string | RegExp) {
-    return this.button(name).click();
+  /** A person takes longer between two taps than a double tap does. */
+  async press(control: Locator) {
+    await this.page.clock.fastForward(600);
+    await control.click();
   }
 
-  /** For buttons that settle or remove a row, which ignore the second half of a double tap. */
-  async tapAfterPause(name: string | RegExp) {
-    await this.page.clock.fastForward(600);
-    await this.tap(name);
+  tap(name: string | RegExp) {
+    return this.press(this.button(name));
   }
 
   choose(name: string) {
-    return this.page.getByRole('radio', { name, exact: true }).last().click();
+    return this.press(this.page.getByRole('radio', { name, exact: true }).last());
   }
 
   tab(name: string) {
-    return this.page.getByRole('tab', { name }).click();
+    return this.press(this.page.getByRole('tab', { name }));
   }
 
   async onboard({

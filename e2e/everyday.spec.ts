@@ -25,7 +25,7 @@ test('payday asks whether the pay came, and its undo takes it back', async ({ ap
 
   await app.tab('Settings');
   await app.tap(/^Paydays/);
-  await app.tapAfterPause('Undo: Pay, due Jan 16');
+  await app.tap('Undo: Pay, due Jan 16');
   await app.tap('Mark received: Pay, Jan 16');
   await app.field('Amount received').fill('900');
   await app.tap('Mark received');
@@ -42,8 +42,8 @@ test('a check-in settles what is in the balance and takes off what is not', asyn
   await app.tap('Mark paid: Water, Jan 12');
   await app.tap('Update balance');
   await app.field('What does your bank say now?').fill('460');
-  await page.getByRole('checkbox', { name: 'Phone' }).click();
-  await page.getByRole('checkbox', { name: 'Water' }).click();
+  await app.press(page.getByRole('checkbox', { name: 'Phone' }));
+  await app.press(page.getByRole('checkbox', { name: 'Water' }));
   await app.tap('Save');
   await expect(app.text('Balance $450.00')).toBeVisible();
   await expect(app.figure).toHaveText('$400.00');
@@ -55,7 +55,7 @@ test('the look-ahead can be held back, and the sum shows it', async ({ app, page
   await expect(app.text('Only $250 is free: Rent on Jan 17 needs the rest.')).toBeVisible();
   await app.tap('Always hold this back');
   await expect(app.figure).toHaveText('$250.00');
-  await app.figure.click();
+  await app.press(app.figure);
   await expect(page.getByTestId('sum-line')).toHaveText(['$500.00', '−$50.00', '−$200.00']);
   await page.keyboard.press('Escape');
   await expect(app.sheet).toHaveCount(0);
@@ -149,14 +149,14 @@ test('one date of a bill is skipped, changed or moved from Bills, and the rest s
   await app.tap('Just this one: Jan 7, $20.00');
   await app.tap('Another amount this time');
   await app.field('Amount this time').fill('35');
-  await app.sheet.getByRole('button', { name: 'Save' }).click();
+  await app.press(app.sheet.getByRole('button', { name: 'Save' }));
   await app.tap('Just this one: Jan 14, $20.00');
   await app.tap('Skip this one');
   await expect(app.field('Due date')).toHaveValue('2027-01-21');
   await app.tap('Just this one: Jan 21, $20.00');
   await app.tap('Move to another day');
   await app.field('New date').fill('2027-01-15');
-  await app.sheet.getByRole('button', { name: 'Save' }).click();
+  await app.press(app.sheet.getByRole('button', { name: 'Save' }));
   await expect(app.text('Next: Jan 15 · Jan 28 · Feb 4')).toBeVisible();
   await app.tap('Dismiss');
   await app.tap('Stop future ones');
@@ -208,7 +208,7 @@ test('a repeating what-if becomes a bill in one tap, and Bills adds it up and fi
   await app.tap('Stage');
   await app.tap('Make Télé a bill');
   await expect(app.figure).toHaveText('$435.00');
-  await app.tapAfterPause('Mark paid: Télé, Jan 6');
+  await app.tap('Mark paid: Télé, Jan 6');
   await app.tap('No, take it off now');
 
   await app.tab('Bills');
@@ -238,7 +238,7 @@ test('a stale what-if asks, and Activity undoes a line from the middle', async (
   await app.tap('Save');
   await app.tap(/^Activity/);
   await expect(page.getByTestId('balance')).toHaveText('$392.50');
-  await app.tapAfterPause('Undo: Shoes, Jan 8');
+  await app.tap('Undo: Shoes, Jan 8');
   await expect(page.getByTestId('balance')).toHaveText('$492.50');
   await expect(page.getByRole('button', { name: /^Undo: / })).toHaveCount(1);
 });

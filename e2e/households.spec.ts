@@ -2,7 +2,7 @@ import { expect, test } from './fixtures';
 
 // Each household is set up through the screens on Wednesday 6 January 2027, with a buffer of 50.
 
-const toggle = (app, role, name) => app.page.getByRole(role, { name }).last().click();
+const toggle = (app, role, name) => app.press(app.page.getByRole(role, { name }).last());
 
 async function fillEditor(app, name, amount, date) {
   await app.field(/^(Biller|Name)$/).fill(name);
@@ -56,7 +56,7 @@ test('biweekly pay, with rent on the 1st', async ({ app }) => {
 
   await app.reopenOn('2027-01-15');
   await app.tap('Mark paid: Phone, Jan 10');
-  await app.tapAfterPause('Yes, it arrived');
+  await app.tap('Yes, it arrived');
   await shows(app, '$1,610.00', 'Only $1,270 is free: Rent on Feb 1 needs the rest.');
   await app.tap('What-if');
   await app.field('Amount').fill('1270');
@@ -141,7 +141,7 @@ test('two earners', async ({ app }) => {
   await expect(app.text('Sam ($300) was due yesterday')).toBeVisible();
   await app.tap('Other answers');
   await app.tap('Not coming');
-  await app.tapAfterPause('Mark paid: Rent, Jan 12');
+  await app.tap('Mark paid: Rent, Jan 12');
   await shows(app, '$500.00', 'Balance $550.00');
 
   await app.reopenOn('2027-01-25');

@@ -119,3 +119,42 @@ test('a sheet slides in, unless less motion is asked for', async ({ app, page })
   await app.tap('What-if');
   await expect(page.locator('body')).toHaveAttribute('data-moved');
 });
+
+test('a screen takes the focus, keeps Tab from what it covers, and gives the focus back', async ({
+  app,
+  page,
+}) => {
+  await app.onboard();
+  await press(app.button(/^Activity/));
+  await expect(app.text('Balance now')).toBeVisible();
+  expect((await tab(page)).name).toBe('Back');
+  for (let presses = 0; presses < 8; presses++) await tab(page);
+  await press(app.button('Back'));
+  await expect(app.button(/^Activity/)).toBeFocused();
+});
+
+test('a held Enter pays one month', async ({ app, page }) => {
+  await app.onboard();
+  await app.addBill('Phone', '40', '2027-01-09');
+  await app.tab('Bills');
+  await tabTo(app.button(/^Mark paid/));
+  for (let repeats = 0; repeats < 4; repeats++) {
+    await page.clock.fastForward(600);
+    await page.keyboard.down('Enter');
+    await expect(app.text('Phone marked paid.')).toBeVisible();
+  }
+  await page.keyboard.up('Enter');
+  await app.tab('Home');
+  await expect(app.text(/^Balance \$460\.00/)).toBeVisible();
+});
+
+test('Escape warns once before it discards typed text', async ({ app, page }) => {
+  await app.onboard();
+  await app.tap('I spent');
+  await app.field('Amount').fill('12');
+  await page.keyboard.press('Escape');
+  await expect(app.text('Press again to discard it.')).toBeVisible();
+  await expect(app.field('Amount')).toHaveValue('12');
+  await page.keyboard.press('Escape');
+  await expect(app.sheet).toBeHidden();
+});

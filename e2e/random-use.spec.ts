@@ -58,7 +58,7 @@ for (const seed of SEEDS) {
     async function checkFigure() {
       await page.goto('/');
       const figure = cents(await app.figure.innerText());
-      await app.figure.click();
+      await app.press(app.figure);
       expect(cents(await page.getByTestId('sum-total').innerText())).toBe(figure);
       const lines = await page.getByTestId('sum-line').allInnerTexts();
       expect(lines.reduce((sum, line) => sum + cents(line), 0)).toBe(figure);

@@ -32,7 +32,7 @@ test('the widget preview shows the amount only once that is turned on', async ({
   await app.tap(/^Countdown widget/);
   await expect(app.sheet.getByRole('img')).toHaveAccessibleName('Widget preview: 10 days to payday');
   await app.tap('Close');
-  await page.getByRole('switch', { name: /^Show amounts/ }).click();
+  await app.press(page.getByRole('switch', { name: /^Show amounts/ }));
   await app.tap(/^Countdown widget/);
   await expect(app.sheet.getByRole('img')).toHaveAccessibleName(/\$450 safe to spend$/);
 });

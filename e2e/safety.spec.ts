@@ -44,9 +44,9 @@ test('an encrypted backup outlives an erase, and opens only with its key', async
   await app.tab('Settings');
   await expect(app.text(/the app puts it in no cloud backup/)).toBeVisible();
   await app.tap(/^Make a backup/);
-  await app.page.getByRole('switch', { name: /Encrypt it/ }).click();
+  await app.press(app.page.getByRole('switch', { name: /Encrypt it/ }));
   const key = await app.page.getByTestId('recovery-key').innerText();
-  await app.page.getByRole('checkbox', { name: /I have the key/ }).click();
+  await app.press(app.page.getByRole('checkbox', { name: /I have the key/ }));
   const file = await downloaded(app, 'Download the backup');
   expect(file.toString()).not.toContain('"Phone"');
   await expect(app.text('Last backup: today')).toBeVisible();
@@ -145,7 +145,7 @@ test('two tabs that save from forms open at once keep both changes', async ({ ap
 
   await Promise.all([app.page.reload(), other.page.reload()]);
   await Promise.all([app, other].map((tab) => expect(tab.figure).toHaveText('$400.00')));
-  for (const tab of [app, other]) await tab.tapAfterPause(/Mark paid: Phone, Jan/);
+  for (const tab of [app, other]) await tab.tap(/Mark paid: Phone, Jan/);
   await other.page.reload();
   await expect(other.figure).toHaveText('$400.00');
 });
@@ -198,4 +198,28 @@ test('the browser is asked to keep the data once there is some', async ({ app, p
   await expect(page.locator('body')).toHaveAttribute('data-asked', 'yes');
   await app.tab('Settings');
   await expect(app.text(/The browser may clear it/)).toBeVisible();
+});
+
+test('a double tap does not answer the question that it opens', async ({ app, page }) => {
+  await app.onboard();
+  await app.tab('Settings');
+  await app.tap('Erase all data');
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  const answer = await app.button('Erase everything').boundingBox();
+  await app.tap('Keep my data');
+  const [x, y] = [answer.x + answer.width / 2, answer.y + answer.height / 2];
+  await app.button('Erase all data').evaluate((row, y) => {
+    const { top, height } = row.getBoundingClientRect();
+    row.closest('.scroller').scrollBy(0, top + height / 2 - y);
+  }, y);
+
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+  await page.touchscreen.tap(x, y);
+  await expect(app.text('Erase all data?')).toBeVisible();
+  await page.clock.fastForward(150);
+  await page.touchscreen.tap(x, y);
+  await page.clock.resume();
+  await app.tap('Keep my data');
+  await app.tab('Home');
+  await expect(app.figure).toHaveText('$450.00');
 });

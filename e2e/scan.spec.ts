@@ -80,7 +80,7 @@ test('acceptance check 7: offline, a printed bill fills the editor', async ({ ap
   expect(await blobs()).toBe(0);
   await expect.poll(() => page.workers()).toEqual([]);
 
-  await page.getByRole('radio', { name: /Apr 12/ }).click();
+  await app.press(page.getByRole('radio', { name: /Apr 12/ }));
   await app.tap('Save');
   await expect(app.text('Riverside Water added.')).toBeVisible();
 });

@@ -64,7 +64,7 @@ export const TOUR: Record<string, Leg> = {
     await app.field('Amount').fill(bill);
     await app.field('Due date').fill('2027-01-10');
     await app.tap('More options');
-    await app.page.getByRole('switch', { name: /^Save up/ }).click();
+    await app.press(app.page.getByRole('switch', { name: /^Save up/ }));
     await app.choose('After a number');
     await stop('bill editor', 'Payments left');
     await app.choose('Never');
@@ -85,7 +85,7 @@ export const TOUR: Record<string, Leg> = {
     await app.field('Amount paid').fill('20');
     await stop('paying part', 'Still owed');
     await app.tap('Mark paid');
-    await app.tapAfterPause(/^Jan 17 Rent/i);
+    await app.tap(/^Jan 17 Rent/i);
     await peek(app, stop, 'Move to another day', 'moving a bill', 'New date');
     await app.tap('I spent');
     await app.field('Amount').fill(typed.bill);
@@ -139,7 +139,7 @@ export const TOUR: Record<string, Leg> = {
     await stop('check-in', 'Already in this balance?');
     await app.tap('Save');
     await expect(app.text('Balance updated.')).toBeVisible();
-    await app.tapAfterPause(/^Mark paid: .*Jan 10$/);
+    await app.tap(/^Mark paid: .*Jan 10$/);
     await stop('was it in the balance', 'Already in your balance?');
     await app.reopenOn('2027-01-30');
     await stop('Home, second payday', 'Did your paycheck arrive?');
@@ -156,7 +156,7 @@ export const TOUR: Record<string, Leg> = {
     await peek(app, stop, /^Bank holidays/, 'holidays', 'Where is your bank?');
     await peek(app, stop, /^Currency/, 'currency', 'Currency code');
     await peek(app, stop, /^Reminder time/, 'reminder time', 'how many days ahead');
-    await app.page.getByRole('switch', { name: /^Show amounts/ }).click();
+    await app.press(app.page.getByRole('switch', { name: /^Show amounts/ }));
     await peek(app, stop, /^Countdown widget/, 'widget', 'Widgets come with');
     await app.tap('Erase all data');
     await stop('erasing', 'Erase everything');
@@ -169,7 +169,7 @@ export const TOUR: Record<string, Leg> = {
     await app.onboard({ balance, pay });
     await app.tab('Settings');
     await app.tap(/^Make a backup/);
-    await app.page.getByRole('switch', { name: /Encrypt it/ }).click();
+    await app.press(app.page.getByRole('switch', { name: /Encrypt it/ }));
     await stop('backup', 'I have the key');
     await app.tap('Close');
     const { key } = JSON.parse(await readFile('tests/formats/1/expected.json', 'utf8'));

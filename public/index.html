@@ -108,6 +108,10 @@
       .scroller > * > * {
         isolation: isolate;
       }
+      .scope {
+        flex: 1;
+        outline: 0;
+      }
       .overlay {
         position: fixed;
         inset: 0;
@@ -136,11 +140,11 @@
         overflow: hidden;
       }
       /* A screen that is not shown keeps its layout for the way back, out of the keyboard's reach. */
-      [aria-hidden='true'] [role='main'] {
+      [aria-hidden='true'] :is([role='main'], [role='navigation']) {
         content-visibility: hidden;
       }
       @supports not (content-visibility: hidden) {
-        [aria-hidden='true'] [role='main'] {
+        [aria-hidden='true'] :is([role='main'], [role='navigation']) {
           visibility: hidden;
         }
       }

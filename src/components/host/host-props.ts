@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { TextProps, ViewProps } from 'react-native';
 
+import type { Spot } from '../double-tap';
+
 export type Spoken = Pick<
   ViewProps,
   | 'role'
@@ -21,7 +23,7 @@ export type BoxProps = Spoken & Pick<ViewProps, 'style' | 'accessible'>;
 
 export interface ButtonProps extends Spoken, Pick<ViewProps, 'style'> {
   disabled?: boolean;
-  onPress: () => void;
+  onPress: (spot: Spot | undefined) => void;
 }
 
 export type WordsProps = Spoken & { 'aria-level'?: number } & Pick<

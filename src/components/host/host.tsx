@@ -1,5 +1,13 @@
 // What the design system draws with. Gestures and measuring need React Native's own View instead.
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import {
+  type GestureResponderEvent,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  Text,
+  View,
+} from 'react-native';
 
 import type { BoxProps, ButtonProps, ScrollerProps, WordsProps } from './host-props';
 
@@ -8,8 +16,12 @@ export const drawBox = (props: BoxProps) => <View {...props} />;
 export const drawWords = (props: WordsProps) => <Text {...props} />;
 
 /** It is dimmed while pressed or disabled. */
-export const drawButton = ({ style, ...rest }: ButtonProps) => (
-  <Pressable style={({ pressed }) => [(pressed || rest.disabled) && styles.dimmed, style]} {...rest} />
+export const drawButton = ({ style, onPress, ...rest }: ButtonProps) => (
+  <Pressable
+    onPress={(event?: GestureResponderEvent) => onPress(event?.nativeEvent)}
+    style={({ pressed }) => [(pressed || rest.disabled) && styles.dimmed, style]}
+    {...rest}
+  />
 );
 
 export function Scroller({ contentStyle, children }: ScrollerProps) {

@@ -1,6 +1,6 @@
 // Plain elements, whose base classes are in public/index.html. react-native-web's View and Text set up
 // gestures, measuring and a paint layer for every element, which was half of each tap.
-import { createElement, type CSSProperties } from 'react';
+import { createElement, type CSSProperties, type MouseEvent } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { BoxProps, ButtonProps, ScrollerProps, WordsProps } from './host-props';
@@ -28,8 +28,18 @@ export function drawWords(props: WordsProps) {
   return draw('span', numberOfLines ? 'words clamped' : 'words', attributes);
 }
 
+// A held Enter clicks again and again, which would pay a bill for months ahead.
+addEventListener('keydown', (event) => {
+  if (event.repeat && event.key === 'Enter' && event.target instanceof HTMLButtonElement)
+    event.preventDefault();
+});
+
 export const drawButton = ({ onPress, ...rest }: ButtonProps) =>
-  draw('button', 'box', { type: 'button', onClick: onPress, ...rest });
+  draw('button', 'box', {
+    type: 'button',
+    onClick: (event: MouseEvent) => onPress(event.detail > 0 ? event : undefined),
+    ...rest,
+  });
 
 export function Scroller({ contentStyle, children }: ScrollerProps) {
   return <div className="box scroller">{drawBox({ style: contentStyle, children })}</div>;

@@ -1,7 +1,8 @@
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 
 import type { OverlayProps } from './panel-parts';
 import { useBrowserBack } from '../host/browser-exits';
+import { useFocusReturn } from '../host/focus-scope.web';
 
 const CONTROLS = 'button:enabled, input, textarea';
 
@@ -11,7 +12,6 @@ const CONTROLS = 'button:enabled, input, textarea';
  */
 export function Overlay({ label, onClose, children }: OverlayProps) {
   const dialog = useRef<HTMLDivElement>(null);
-  const [opener] = useState(() => document.activeElement as HTMLElement | null);
   useBrowserBack(onClose);
 
   function enter(end: 0 | -1) {
@@ -33,9 +33,10 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
     return () => {
       removeEventListener('keyup', closeOnEscape);
       removeEventListener('focusin', keepFocus);
-      opener?.focus({ preventScroll: true });
     };
-  }, [onClose, opener]);
+  }, [onClose]);
+  // After the effect above, which would take the focus back.
+  useFocusReturn();
 
   return (
     <>

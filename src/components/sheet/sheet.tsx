@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, use, useEffect, useState } from 'react';
+import { type ReactNode, use, useEffect, useLayoutEffect, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -39,7 +39,7 @@ export function Sheet({ title, dirty = false, footer, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - top - HEADROOM - useKeyboardHeight();
 
-  useEffect(() => describe?.({ title, dirty }), [describe, title, dirty]);
+  useLayoutEffect(() => describe?.({ title, dirty }), [describe, title, dirty]);
 
   return (
     <Column style={{ maxHeight, paddingBottom: Math.max(bottom, space.l) }}>

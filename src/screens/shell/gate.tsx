@@ -2,6 +2,7 @@ import { router, Stack } from 'expo-router';
 import { memo, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
+import { FocusScope } from '@/components/host/focus-scope';
 import { useColors } from '@/components/theme';
 import { useStoreState } from '@/store/session';
 
@@ -21,7 +22,12 @@ const Routes = memo(function Routes() {
   const backgroundColor = useColors().background;
   return (
     <>
-      <Stack screenOptions={{ headerShown: false, presentation, contentStyle: { backgroundColor } }} />
+      <Stack
+        screenLayout={({ route, children }) =>
+          route.name === '(tabs)' ? children : <FocusScope>{children}</FocusScope>
+        }
+        screenOptions={{ headerShown: false, presentation, contentStyle: { backgroundColor } }}
+      />
       <FigureAnnouncer />
     </>
   );
