@@ -150,5 +150,5 @@ export function entriesCsv(entries: readonly Entry[], decimalMark: Mark): string
     'Due date': iso(entry.occurrence?.date),
     'Balance change': plainAmount(entry.changeCents, decimalMark),
   }));
-  return rows.length > 0 ? linesOf(rows, decimalMark, false) : '';
+  return linesOf(rows, decimalMark, false);
 }

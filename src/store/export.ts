@@ -12,9 +12,11 @@ export async function csvOf(history: History, household: Household, today: Day, 
   const finished = await history.finished();
   const parts = [planCsv(household, finished, today, decimalMark)];
   for (let beforeSeq: number | undefined; ; await pause()) {
-    const entries = await history.entries({ beforeSeq, limit: LINES_AT_ONCE });
-    parts.push(entriesCsv(entries, decimalMark));
-    beforeSeq = entries[LINES_AT_ONCE - 1]?.seq;
-    if (beforeSeq === undefined) return parts.join('');
+    const [newest] = await history.entries({ beforeSeq, limit: 1 });
+    if (!newest) return parts.join('');
+    // A range, as IndexedDB reads one in a single request.
+    const afterSeq = newest.seq - LINES_AT_ONCE;
+    parts.push(entriesCsv(await history.entries({ beforeSeq, afterSeq }), decimalMark));
+    beforeSeq = afterSeq + 1;
   }
 }
