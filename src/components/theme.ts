@@ -72,6 +72,7 @@ export const radius = { s: 10, m: 14, l: 20, xl: 26, round: 999 };
 export const TARGET = 44;
 /** On a wide screen the app is a centred column. */
 export const column = { width: '100%', maxWidth: 560, alignSelf: 'center' } as const;
+// A browser then gets it as classes.
 StyleSheet.create({ column });
 
 export const fontFamily = Platform.select({ web: 'Inter, system-ui, sans-serif', default: 'Inter' });

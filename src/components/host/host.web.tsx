@@ -1,5 +1,5 @@
 // Plain elements, whose base classes are in public/index.html. react-native-web's View and Text set up
-// gestures, measuring and a paint layer for every element, which was half of each tap.
+// gestures, measuring and a paint layer for every element.
 import { createElement, type CSSProperties, type MouseEvent } from 'react';
 import { StyleSheet } from 'react-native';
 

@@ -110,11 +110,12 @@ export function walkDays(household: Household, today: Day, through: Day): PlanDa
 export const hasPlannedPay = (days: readonly PlanDay[]) =>
   days.some((day) => day.flows.some((flow) => flow.kind === 'planned' && !flow.unconfirmed));
 
-/** Of equal outflows, the first. */
-export function largestOutflow(days: readonly PlanDay[]): Flow | null {
+/** Of equal outflows, the first. With a kind, only those count. */
+export function largestOutflow(days: readonly PlanDay[], kind?: Flow['kind']): Flow | null {
   let largest: Flow | null = null;
   for (const day of days)
-    for (const flow of day.flows) if (flow.cents < (largest?.cents ?? 0)) largest = flow;
+    for (const flow of day.flows)
+      if (flow.cents < (largest?.cents ?? 0) && (!kind || flow.kind === kind)) largest = flow;
   return largest;
 }
 

@@ -1,7 +1,7 @@
 import type { Format } from '../format';
 import { sumCents } from '../money/money-format';
 import type { Household, WhatIf } from '../records';
-import { type Flow, hasPlannedPay, lowestDay, type PlanDay, walkDays } from './flows';
+import { hasPlannedPay, largestOutflow, lowestDay, type PlanDay, walkDays } from './flows';
 import { LOOK_AHEAD_AFTER_PAYDAY, type Plan } from './plan';
 import { dipTo } from './shortfall';
 import { byDay, onDay } from './wording';
@@ -14,20 +14,11 @@ export interface Verdict {
 /** A purchase is followed this far, as a quarterly or yearly bill can lie just past the look-ahead. */
 export const FAR_DAYS = 92;
 
-/** Of equal bills, the first. */
-function largestBill(days: readonly PlanDay[]): Flow | undefined {
-  let largest: Flow | undefined;
-  for (const day of days)
-    for (const flow of day.flows)
-      if (flow.kind === 'bill' && flow.cents < (largest?.cents ?? 0)) largest = flow;
-  return largest;
-}
-
 /** What the lowest of these days lacks, by when and for which bill. It ends a sentence that starts "you would". */
 function lackText(days: PlanDay[], plan: Plan, format: Format): string {
   const bufferCents = plan.sum.lessBufferCents;
   const low = lowestDay(days);
-  const bill = largestBill(dipTo(low, days, bufferCents));
+  const bill = largestOutflow(dipTo(low, days, bufferCents), 'bill');
   const when =
     bill && bill.date < low.date
       ? `${byDay(low.date, format)}, after ${bill.name} ${onDay(bill.date, format)}`
@@ -106,7 +97,7 @@ export function verdictOn(
     if (day.sureCents - plannedCents < bufferCents)
       return { fits: false, text: 'This fits only if your planned pay comes.' };
   }
-  const bill = largestBill(days);
+  const bill = largestOutflow(days, 'bill');
   const covered = bill ? ` ${bill.name} stays covered.` : '';
   return { fits: true, text: `This fits.${covered} Checked through ${format.day(farEnd)}.` };
 }

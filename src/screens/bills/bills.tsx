@@ -60,10 +60,7 @@ export function Bills() {
   const unpaid = bills
     .flatMap(
       (it) =>
-        (filter !== 'Paid' &&
-          (!search || matches(`${it.name} ${it.note}`)) &&
-          nextOpen(it, settings.holidays)) ||
-        [],
+        (filter !== 'Paid' && matches(`${it.name} ${it.note}`) && nextOpen(it, settings.holidays)) || [],
     )
     .sort(byDate);
   const items: (Occurrence | Entry)[] = [...unpaid, ...(paid.entries ?? [])];
